@@ -1,0 +1,39 @@
+export interface Identified {
+  id: string;
+}
+
+export function findRecord<T extends Identified>(
+  records: readonly T[],
+  id: string | null | undefined,
+): T | undefined {
+  return records.find((record) => record.id === id);
+}
+
+export function getRecord<T extends Identified>(records: readonly T[], id: string): T {
+  const record = findRecord(records, id);
+  if (!record) throw new Error(`Record not found: id=${id}`);
+  return record;
+}
+
+/** Replaces the record that has the id of `replacement`, at the same index. */
+export function replaceRecord<T extends Identified>(records: readonly T[], replacement: T): T[] {
+  return records.map((record) => (record.id === replacement.id ? replacement : record));
+}
+
+export function removeRecord<T extends Identified>(records: readonly T[], id: string): T[] {
+  return records.filter((record) => record.id !== id);
+}
+
+export function groupRecords<T, Key>(
+  records: readonly T[],
+  getKey: (record: T) => Key,
+): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
+  for (const record of records) {
+    const key = getKey(record);
+    const group = groups.get(key);
+    if (group) group.push(record);
+    else groups.set(key, [record]);
+  }
+  return groups;
+}
