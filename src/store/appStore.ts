@@ -1,0 +1,26 @@
+import { type ActionContext, createActionContext, type StoreServices } from './actionContext';
+import { createStateStore, type StateStore } from './appState';
+import { createCategoryActions } from './categoryActions';
+import { createFeedbackActions } from './feedbackActions';
+import { createPersonActions } from './personActions';
+import { createReminderActions } from './reminderActions';
+import { createSettingsActions } from './settingsActions';
+
+function createActions(context: ActionContext) {
+  return {
+    ...createCategoryActions(context),
+    ...createFeedbackActions(context),
+    ...createPersonActions(context),
+    ...createReminderActions(context),
+    ...createSettingsActions(context),
+  };
+}
+
+export type Actions = ReturnType<typeof createActions>;
+export type AppStore = StateStore & { actions: Actions };
+
+/** Loads the stored data synchronously and returns the zustand store with its actions. */
+export function createAppStore(services: StoreServices): AppStore {
+  const store = createStateStore(services.storage);
+  return { ...store, actions: createActions(createActionContext(store, services)) };
+}
