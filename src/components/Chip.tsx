@@ -1,0 +1,95 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
+
+import { useColors } from '@/theme/ThemeContext';
+import { iconSize, inset, minHeight, radius, spacing } from '@/theme/tokens';
+import { getMaxFontScale, typography } from '@/theme/typography';
+
+import { Icon, type IconName } from './Icon';
+import { PressScale } from './PressScale';
+
+const HIT_SLOP = (minHeight.touchTarget - minHeight.chip) / 2;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  icon?: IconName;
+  /** The fill when unselected: `card` on a tinted page, `surface` on a plain page. */
+  fill?: 'card' | 'surface';
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  icon,
+  fill = 'surface',
+  accessibilityLabel,
+}: Props) {
+  const colors = useColors();
+  const labelColor = isSelected ? colors.onAccent : colors.text;
+
+  return (
+    <PressScale>
+      {(pressHandlers) => (
+        <PaperChip
+          {...pressHandlers}
+          onPress={() => onPress()}
+          selected={isSelected}
+          showSelectedCheck={false}
+          accessibilityLabel={accessibilityLabel ?? label}
+          icon={icon && (() => <Icon name={icon} size={iconSize.chip} color={labelColor} />)}
+          hitSlop={HIT_SLOP}
+          rippleColor="transparent"
+          maxFontSizeMultiplier={getMaxFontScale('chip')}
+          style={[
+            styles.chip,
+            icon && styles.chipWithIcon,
+            { backgroundColor: isSelected ? colors.accent : colors[fill] },
+          ]}
+          textStyle={[styles.label, !icon && styles.labelWithoutIcon, { color: labelColor }]}
+        >
+          {label}
+        </PaperChip>
+      )}
+    </PressScale>
+  );
+}
+
+/** Lays chips out in rows that wrap. */
+export function ChipGroup({ isCentered, children }: PropsWithChildren<{ isCentered?: boolean }>) {
+  return <View style={[styles.group, isCentered && styles.centeredGroup]}>{children}</View>;
+}
+
+/** Lays a tab's filter chips out in one row that scrolls. */
+export function ChipBar({ children }: PropsWithChildren) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { borderRadius: radius.pill, borderWidth: 0 },
+  chipWithIcon: { paddingLeft: spacing.xs },
+  label: { ...typography.chip, marginVertical: spacing.md, marginRight: 14, minHeight: 0 },
+  labelWithoutIcon: { marginLeft: 14 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, paddingVertical: HIT_SLOP },
+  centeredGroup: { justifyContent: 'center' },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  barContent: {
+    gap: spacing.md,
+    paddingHorizontal: inset.card,
+    paddingTop: HIT_SLOP,
+    paddingBottom: spacing.lg,
+  },
+});

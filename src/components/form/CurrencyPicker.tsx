@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { searchCurrencies } from '@/domain/currencies';
+import { getUsedCurrencies } from '@/domain/money';
+import { useAppStore } from '@/hooks/useAppStore';
+import { iconSize, spacing } from '@/theme/tokens';
+
+import { Icon } from '../Icon';
+import { ListRow } from '../list/ListRow';
+import { SearchField } from '../SearchField';
+import { Text } from '../Text';
+
+const MAX_RESULT_COUNT = 5;
+const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'JPY', 'AUD', 'NZD', 'CAD'];
+
+interface Props {
+  selectedCode: string;
+  onSelect: (code: string) => void;
+}
+
+/** An inline currency search. It opens no screen, so the draft of an enclosing sheet is kept. */
+export function CurrencyPicker({ selectedCode, onSelect }: Props) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const [usedCodes] = useState(() => getUsedCurrencies(store.getState().data));
+  const [query, setQuery] = useState('');
+  const currencies = searchCurrencies(query, [selectedCode, ...usedCodes, ...COMMON_CURRENCIES]);
+  const hiddenCount = currencies.length - MAX_RESULT_COUNT;
+
+  return (
+    <View style={styles.container}>
+      <SearchField label={t('form.currency.search')} query={query} onChange={setQuery} />
+      {currencies.slice(0, MAX_RESULT_COUNT).map(({ code, name }) => (
+        <ListRow
+          key={code}
+          role="radio"
+          aria-checked={code === selectedCode}
+          title={name}
+          leading={
+            <Text weight="bold" style={styles.code}>
+              {code}
+            </Text>
+          }
+          trailing={code === selectedCode && <Icon name="check" size={iconSize.row} />}
+          onPress={() => onSelect(code)}
+        />
+      ))}
+      <Text variant="metadata" color="textSecondary" style={styles.hint}>
+        {currencies.length === 0 && t('form.currency.noMatch')}
+        {hiddenCount > 0 && t('form.currency.more', { count: hiddenCount })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: spacing.md },
+  code: { minWidth: 40 },
+  hint: { paddingTop: spacing.md },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useColors } from '@/theme/ThemeContext';
+import { iconSize } from '@/theme/tokens';
+
+import { Icon, type IconName } from '../Icon';
+import { ListRow, type ListRowProps } from '../list/ListRow';
+import { Text } from '../Text';
+
+export interface FieldRowProps extends Omit<ListRowProps, 'title' | 'leading' | 'variant'> {
+  icon: IconName;
+  label: string;
+  /** Shown in bold at the end of the row, unless `trailing` replaces it. Null shows "None". */
+  value?: string | null;
+}
+
+/** A row with an icon, a label and a value, as used in editors, detail screens and Settings. */
+export function FieldRow({
+  icon,
+  label,
+  value,
+  trailing,
+  titleColor = 'text',
+  ...rowProps
+}: FieldRowProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const valueText = value === null ? t('common.none') : value;
+
+  return (
+    <ListRow
+      title={label}
+      titleColor={titleColor}
+      aria-label={valueText && t('form.labelWithValue', { label, value: valueText })}
+      leading={<Icon name={icon} size={iconSize.row} color={colors[titleColor]} />}
+      trailing={
+        trailing ??
+        (valueText !== undefined && (
+          <Text
+            weight={value === null ? 'regular' : 'bold'}
+            color={value === null ? 'textTertiary' : 'text'}
+            style={styles.value}
+          >
+            {valueText}
+          </Text>
+        ))
+      }
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '100%' },
+});

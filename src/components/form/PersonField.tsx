@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { usePersonName } from '@/hooks/usePersonName';
+import { usePickerListener } from '@/navigation/pickerResults';
+import { spacing } from '@/theme/tokens';
+
+import { Avatar } from '../Avatar';
+import { Text } from '../Text';
+import { FieldError } from './FieldError';
+import { FieldRow } from './FieldRow';
+import { type FormField, getFieldIssue } from './formField';
+
+interface Props {
+  field: FormField<string | null>;
+  label: string;
+  mode: 'required' | 'optional';
+}
+
+/** An editor row that opens the person picker. */
+export function PersonField({ field, label, mode }: Props) {
+  const navigation = useNavigation();
+  const getPersonName = usePersonName();
+  const pickerId = usePickerListener(([pickedId]) => field.handleChange(pickedId ?? null));
+  const personId = field.state.value;
+
+  const openPicker = () => {
+    Keyboard.dismiss();
+    navigation.navigate('PersonPickerSheet', {
+      pickerId,
+      mode,
+      selectedIds: personId === null ? [] : [personId],
+    });
+  };
+
+  return (
+    <>
+      <FieldRow
+        icon="account-outline"
+        label={label}
+        value={personId === null ? null : getPersonName(personId)}
+        onPress={openPicker}
+        trailing={
+          personId === null ? undefined : (
+            <View style={styles.person}>
+              <Avatar personId={personId} size={28} />
+              <Text weight="bold" style={styles.name}>
+                {getPersonName(personId)}
+              </Text>
+            </View>
+          )
+        }
+      />
+      <FieldError issue={getFieldIssue(field)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flexShrink: 1 },
+});

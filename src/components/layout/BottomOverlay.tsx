@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { inset, spacing } from '@/theme/tokens';
+
+import { FeedbackBar } from './FeedbackBar';
+
+/** Positions the feedback bar at the bottom of its parent, with `children` above it. */
+export function BottomOverlay({
+  bottomInset = 0,
+  children,
+}: PropsWithChildren<{ bottomInset?: number }>) {
+  return (
+    <View style={[styles.overlay, { bottom: inset.card + bottomInset }]}>
+      {children}
+      <FeedbackBar />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: inset.card,
+    right: inset.card,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

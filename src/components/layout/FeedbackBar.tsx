@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useActions, useAppState } from '@/hooks/useAppStore';
+import { useSaveAction } from '@/hooks/useSaveAction';
+import { createThemedStyles } from '@/theme/ThemeContext';
+import { minHeight, radius, spacing } from '@/theme/tokens';
+
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+
+/** Shows the toast and the Undo offer while its screen is focused. */
+export function FeedbackBar() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const { undoChange } = useActions();
+  const runSaveAction = useSaveAction({ isRepeatable: true });
+  const toast = useAppState((state) => (isFocused ? state.toast : null));
+  const undoOffer = useAppState((state) => (isFocused ? state.undoOffer : null));
+  const isError = toast?.tone === 'error';
+
+  return (
+    <>
+      {toast && (
+        <View accessible role="alert" style={[styles.bar, isError && styles.errorBar]}>
+          <Text
+            weight="medium"
+            color={isError ? 'onDangerFill' : 'onAccent'}
+            style={styles.message}
+          >
+            {toast.message}
+          </Text>
+        </View>
+      )}
+      {undoOffer && (
+        <View style={styles.bar}>
+          <Text color="onAccent" numberOfLines={3} style={styles.message}>
+            {undoOffer.message}
+          </Text>
+          <TextButton
+            label={t('common.undo')}
+            color="onAccent"
+            onPress={() => runSaveAction(undoChange)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: minHeight.button,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.xs,
+    borderRadius: radius.button,
+    backgroundColor: colors.accent,
+  },
+  errorBar: { backgroundColor: colors.dangerFill },
+  message: { flex: 1, paddingVertical: spacing.lg },
+}));

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { spacing } from '@/theme/tokens';
+
+import { FieldErrorViewsContext, useScrollToError } from '../form/useScrollToError';
+import type { IconName } from '../Icon';
+import { contentStyles } from './contentStyles';
+import { Sheet, type SheetProps } from './Sheet';
+
+interface Props extends Pick<SheetProps, 'title' | 'subtitle' | 'children'> {
+  submitLabel: string;
+  submitIcon?: IconName;
+  onSubmit: () => Promise<void>;
+  /** Adds a Delete button. Called after the sheet closes, so it can open a dialog. */
+  onDelete?: () => void;
+}
+
+export function FormSheet({
+  submitLabel,
+  submitIcon,
+  onSubmit,
+  onDelete,
+  children,
+  ...titles
+}: Props) {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const { setScrollView, contentRef, errorViews, scrollToError } = useScrollToError();
+
+  const handleDelete = () => {
+    closeScreen();
+    onDelete?.();
+  };
+
+  return (
+    <Sheet
+      {...titles}
+      primaryAction={{
+        label: submitLabel,
+        icon: submitIcon,
+        onPress: () => void onSubmit().then(scrollToError),
+      }}
+      secondaryAction={
+        onDelete && { label: t('common.delete'), variant: 'danger', onPress: handleDelete }
+      }
+    >
+      <ScrollView
+        ref={setScrollView}
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+      >
+        <View ref={contentRef} collapsable={false} style={[contentStyles.sheet, styles.fields]}>
+          <FieldErrorViewsContext value={errorViews}>{children}</FieldErrorViewsContext>
+        </View>
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
+  fields: { gap: spacing.lg },
+});

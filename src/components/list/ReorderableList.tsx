@@ -1,0 +1,85 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type AccessibilityActionEvent, type ScrollView, StyleSheet, View } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { playLightHaptic } from '@/services/haptics';
+import { spacing } from '@/theme/tokens';
+
+import { IconTarget } from '../IconButton';
+
+interface Props<Item> {
+  items: Item[];
+  /** Renders one row, which must contain `dragHandle` outside its pressable area. */
+  renderRow: (item: Item, dragHandle: ReactNode) => ReactNode;
+  /** Returns whether the new order was applied. */
+  onReorder: (orderedIds: string[]) => boolean;
+  /** The enclosing scroll view, which scrolls when a row is dragged to its edge. */
+  scrollViewRef?: AnimatedRef<ScrollView>;
+}
+
+/** Rows that are reordered by dragging a handle, or through the handle's accessibility actions. */
+export function ReorderableList<Item extends { id: string; name: string }>({
+  items,
+  renderRow,
+  onReorder,
+  scrollViewRef,
+}: Props<Item>) {
+  const { t } = useTranslation();
+  // The grid keeps a dragged order, so it is remounted if that order is not applied.
+  const [gridKey, setGridKey] = useState(0);
+
+  const moveRow = (id: string, targetIndex: number) => {
+    if (targetIndex < 0 || targetIndex >= items.length) return;
+    const orderedIds = items.map((item) => item.id).filter((otherId) => otherId !== id);
+    orderedIds.splice(targetIndex, 0, id);
+    if (!onReorder(orderedIds)) setGridKey(gridKey + 1);
+  };
+
+  const renderDragHandle = ({ id, name }: Item, index: number) => (
+    <Sortable.Handle style={styles.handle}>
+      <View
+        accessible
+        role="button"
+        aria-label={t('common.reorder', { name })}
+        aria-valuetext={t('common.position', { position: index + 1, total: items.length })}
+        accessibilityActions={[
+          { name: 'moveUp', label: t('common.moveUp') },
+          { name: 'moveDown', label: t('common.moveDown') },
+        ]}
+        onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
+          moveRow(id, nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1)
+        }
+      >
+        <IconTarget icon="drag-horizontal-variant" color="controlBorder" />
+      </View>
+    </Sortable.Handle>
+  );
+
+  return (
+    <Sortable.Grid
+      key={gridKey}
+      data={items}
+      renderItem={({ item, index }) => renderRow(item, renderDragHandle(item, index))}
+      onDragStart={playLightHaptic}
+      onDragEnd={({ key, fromIndex, toIndex }) => {
+        if (fromIndex !== toIndex) moveRow(key, toIndex);
+      }}
+      scrollableRef={scrollViewRef}
+      customHandle
+      dragActivationDelay={0}
+      enableActiveItemSnap={false}
+      activeItemScale={1.02}
+      inactiveItemOpacity={1}
+      overDrag="vertical"
+      itemEntering={null}
+      itemExiting={null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin aligns the icon in a 44 pt target with the row's edge.
+  handle: { justifyContent: 'center', marginLeft: -spacing.md },
+});

@@ -1,0 +1,38 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialog } from './useDialog';
+import { useSaveAction } from './useSaveAction';
+
+interface DeletionOptions {
+  title: string;
+  /** States what else is deleted with the record. */
+  message: string;
+  undoMessage: string;
+  onDelete: () => void;
+}
+
+/** Returns a function that asks for confirmation, runs `onDelete` and offers Undo. */
+export function useDeleteConfirmation() {
+  const { t } = useTranslation();
+  const showDialog = useDialog();
+  // The dialog accepts one press, so a second call is always a separate deletion.
+  const runSaveAction = useSaveAction({ isRepeatable: true });
+
+  return useCallback(
+    ({ title, message, undoMessage, onDelete }: DeletionOptions) => {
+      showDialog({
+        title,
+        message,
+        actions: [
+          {
+            label: t('common.delete'),
+            variant: 'destructive',
+            onPress: () => runSaveAction(onDelete, { undoMessage }),
+          },
+        ],
+      });
+    },
+    [runSaveAction, showDialog, t],
+  );
+}
