@@ -1,0 +1,37 @@
+import { type PropsWithChildren, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppStoreContext } from '@/hooks/useAppStore';
+import { FormattersContext } from '@/hooks/useFormatters';
+import { i18n } from '@/i18n';
+import { createFormatters } from '@/i18n/formatters';
+import type { Services } from '@/services/services';
+import { ServicesContext } from '@/services/ServicesContext';
+import { createAppStore } from '@/store/appStore';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
+  const [store] = useState(() => createAppStore(services));
+  const [formatters] = useState(() => createFormatters(services.locale));
+
+  return (
+    <ServicesContext value={services}>
+      <AppStoreContext value={store}>
+        <FormattersContext value={formatters}>
+          <I18nextProvider i18n={i18n}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider>
+                <KeyboardProvider>
+                  <ThemeProvider>{children}</ThemeProvider>
+                </KeyboardProvider>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </I18nextProvider>
+        </FormattersContext>
+      </AppStoreContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,89 @@
+import { useSelector } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { TitleField } from '@/components/form/TitleField';
+import { SectionHeading } from '@/components/Heading';
+import { EditorScreen } from '@/components/layout/EditorScreen';
+import { createCategoryInputSchema, suggestCategoryColor } from '@/domain/categories';
+import type { Category } from '@/domain/schemas/category';
+import { useActions, useData } from '@/hooks/useAppStore';
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useRecord } from '@/hooks/useRecord';
+import { sendPickerResult } from '@/navigation/pickerResults';
+import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/tokens';
+
+import { ColorField } from './ColorField';
+import { IconField } from './IconField';
+
+export function CategoryEditScreen({ route }: ScreenProps<'CategoryEdit'>) {
+  const { categoryId, pickerId } = route.params;
+  const { t } = useTranslation();
+  const { addCategory, updateCategory, deleteCategory } = useActions();
+  const confirmDeletion = useDeleteConfirmation();
+  const categories = useData('categories');
+  const reminders = useData('reminders');
+  const category = useRecord('categories', categoryId);
+
+  const { form, submitForm, closeForm } = useEditorForm({
+    schema: createCategoryInputSchema(categories, categoryId),
+    defaultValues: category ?? { name: '', icon: 'home', color: suggestCategoryColor(categories) },
+    onSave: (input) => {
+      if (categoryId) {
+        updateCategory(categoryId, input);
+        return;
+      }
+      const newCategoryId = addCategory(input);
+      if (pickerId) sendPickerResult(pickerId, [newCategoryId]);
+    },
+  });
+  const color = useSelector(form.store, (state) => state.values.color);
+
+  const confirmCategoryDeletion = ({ id, name }: Category) =>
+    confirmDeletion({
+      title: t('common.deleteTitle', { name }),
+      message: t('categories.deleteMessage', {
+        count: reminders.filter((reminder) => reminder.categoryId === id).length,
+      }),
+      undoMessage: t('common.deleted', { name }),
+      onDelete: () => {
+        deleteCategory(id);
+        closeForm();
+      },
+    });
+
+  return (
+    <EditorScreen onSubmit={submitForm}>
+      <form.Field name="name">
+        {(field) => (
+          <TitleField
+            field={field}
+            label={t('form.name')}
+            placeholder={t('categories.namePlaceholder')}
+            autoFocus={!categoryId}
+          />
+        )}
+      </form.Field>
+      <SectionHeading title={t('categories.colour')} />
+      <form.Field name="color">{(field) => <ColorField field={field} />}</form.Field>
+      <SectionHeading title={t('categories.icon')} />
+      <form.Field name="icon">{(field) => <IconField field={field} palette={color} />}</form.Field>
+      {category && (
+        <Button
+          label={t('categories.delete')}
+          icon="trash-can-outline"
+          variant="danger"
+          onPress={() => confirmCategoryDeletion(category)}
+          style={styles.deleteButton}
+        />
+      )}
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  deleteButton: { marginTop: spacing.xxl },
+});

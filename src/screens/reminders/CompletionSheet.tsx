@@ -1,0 +1,22 @@
+import { useState } from 'react';
+
+import { getCompletionHistory } from '@/domain/completions';
+import { findRecord } from '@/domain/records';
+import { useDataSnapshot } from '@/hooks/useAppStore';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { EditCompletionForm } from './EditCompletionForm';
+import { NewCompletionForm } from './NewCompletionForm';
+
+export function CompletionSheet({ route }: ScreenProps<'CompletionSheet'>) {
+  const { reminderId, completionId } = route.params;
+  const { reminders, completions } = useDataSnapshot();
+  const [history] = useState(() => getCompletionHistory(completions, reminderId));
+  const reminder = findRecord(reminders, reminderId);
+  const completion = findRecord(history, completionId);
+
+  if (!reminder) return null;
+  if (completion)
+    return <EditCompletionForm reminder={reminder} history={history} completion={completion} />;
+  return <NewCompletionForm reminder={reminder} previousNote={history[0]?.note ?? ''} />;
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { DateChipsField } from '@/components/form/DateChipsField';
+import { FormSheet } from '@/components/layout/FormSheet';
+import {
+  calculatePostponedDate,
+  createPostponeInputSchema,
+  POSTPONE_UNITS,
+} from '@/domain/postponement';
+import { getRecord } from '@/domain/records';
+import { useActions, useDataSnapshot, useToday } from '@/hooks/useAppStore';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { NextDuePreview } from './NextDuePreview';
+
+export function PostponeSheet({ route }: ScreenProps<'PostponeSheet'>) {
+  const { t } = useTranslation();
+  const { postponeReminder } = useActions();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const reminder = getRecord(useDataSnapshot().reminders, route.params.reminderId);
+  const minimumDate = calculatePostponedDate(reminder, 'day', today);
+  const presets = POSTPONE_UNITS.map((unit) => ({
+    label: t(`reminders.postpone.units.${unit}`),
+    date: calculatePostponedDate(reminder, unit, today),
+  }));
+
+  const { form, submitForm } = useSaveForm({
+    schema: createPostponeInputSchema(minimumDate),
+    defaultValues: { nextDue: calculatePostponedDate(reminder, 'week', today) },
+    onSave: ({ nextDue }) => postponeReminder(reminder.id, nextDue),
+    getFeedback: ({ nextDue }) => ({
+      undoMessage: t('reminders.postpone.saved', { date: formatDate(nextDue) }),
+    }),
+  });
+
+  return (
+    <FormSheet
+      title={t('reminders.postpone.title')}
+      subtitle={reminder.title}
+      submitLabel={t('reminders.postpone.title')}
+      onSubmit={submitForm}
+    >
+      <form.Field name="nextDue">
+        {(field) => (
+          <>
+            <DateChipsField
+              field={field}
+              label={t('reminders.postpone.label')}
+              presets={presets}
+              minimumDate={minimumDate}
+            />
+            <NextDuePreview nextDue={field.state.value} />
+          </>
+        )}
+      </form.Field>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { useSelector } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChipsField } from '@/components/form/ChipsField';
+import { DateRowField } from '@/components/form/DateRowField';
+import { SwitchRow } from '@/components/form/SwitchRow';
+import { TextRowField } from '@/components/form/TextRowField';
+import { TimeRow } from '@/components/form/TimeRow';
+import { TitleField } from '@/components/form/TitleField';
+import { SectionHeading } from '@/components/Heading';
+import { EditorScreen } from '@/components/layout/EditorScreen';
+import { INTERVAL_UNITS } from '@/domain/schemas/reminder';
+import { useRecord } from '@/hooks/useRecord';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { AdvanceNoticeField } from './AdvanceNoticeField';
+import { IntervalCountField } from './IntervalCountField';
+import { ReminderSentence } from './ReminderSentence';
+import { useReminderForm } from './useReminderForm';
+import { CategoryField } from '../categories/CategoryField';
+
+export function ReminderEditScreen({ route }: ScreenProps<'ReminderEdit'>) {
+  const { t } = useTranslation();
+  const reminder = useRecord('reminders', route.params.reminderId);
+  const { form, submitForm, intervalListeners, nextDueListeners } = useReminderForm(
+    reminder,
+    route.params.preset,
+  );
+  const isNotifying = useSelector(form.store, (state) => state.values.notify);
+  const unitOptions = INTERVAL_UNITS.map((unit) => ({
+    value: unit,
+    label: t(`reminders.edit.units.${unit}`),
+  }));
+
+  return (
+    <EditorScreen onSubmit={submitForm}>
+      <form.Field name="title">
+        {(field) => (
+          <TitleField
+            field={field}
+            label={t('form.title')}
+            placeholder={t('reminders.edit.titlePlaceholder')}
+            autoFocus={field.state.value === ''}
+          />
+        )}
+      </form.Field>
+      <form.Subscribe selector={(state) => state.values}>
+        {(values) => <ReminderSentence values={values} />}
+      </form.Subscribe>
+
+      <SectionHeading title={t('reminders.edit.howOften')} />
+      <form.Field name="intervalCount" listeners={intervalListeners}>
+        {(field) => <IntervalCountField field={field} />}
+      </form.Field>
+      <form.Field name="intervalUnit" listeners={intervalListeners}>
+        {(field) => <ChipsField field={field} options={unitOptions} />}
+      </form.Field>
+
+      <SectionHeading title={t('common.when')} />
+      <form.Field name="nextDue" listeners={nextDueListeners}>
+        {(field) => <DateRowField field={field} label={t('reminders.edit.nextDue')} />}
+      </form.Field>
+      <form.Field name="notify">
+        {(field) => (
+          <SwitchRow
+            icon="bell-outline"
+            label={t('reminders.edit.notify')}
+            isOn={field.state.value}
+            onChange={field.handleChange}
+          />
+        )}
+      </form.Field>
+      {isNotifying && (
+        <>
+          <form.Field name="notifyTime">
+            {(field) => (
+              <TimeRow
+                label={t('reminders.edit.time')}
+                time={field.state.value}
+                onChange={field.handleChange}
+              />
+            )}
+          </form.Field>
+          <form.Field name="advanceNoticeDays">
+            {(field) => <AdvanceNoticeField field={field} />}
+          </form.Field>
+        </>
+      )}
+
+      <SectionHeading title={t('common.details')} />
+      <form.Field name="categoryId">{(field) => <CategoryField field={field} />}</form.Field>
+      <form.Field name="notes">
+        {(field) => (
+          <TextRowField
+            field={field}
+            icon="text"
+            label={t('reminders.edit.notes')}
+            placeholder={t('reminders.edit.notesPlaceholder')}
+          />
+        )}
+      </form.Field>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Checkbox } from '@/components/Checkbox';
+import { Emphasis } from '@/components/Emphasis';
+import { SwipeRow } from '@/components/list/SwipeRow';
+import type { Reminder } from '@/domain/schemas/reminder';
+import { useActions, useAppState, useToday } from '@/hooks/useAppStore';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSaveAction } from '@/hooks/useSaveAction';
+
+import { formatFrequency } from './intervalText';
+import { ProgressRing } from './ProgressRing';
+import { useReminderDeletion } from './useReminderDeletion';
+
+export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: Reminder }) {
+  const { id: reminderId, title, nextDue } = reminder;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { undoChange } = useActions();
+  const runSaveAction = useSaveAction();
+  const confirmDeletion = useReminderDeletion();
+  const isJustCompleted = useAppState((state) => state.undoOffer?.completedId === reminderId);
+  const dueText = useFormatters().formatDueText(nextDue);
+  const color = nextDue < today ? 'danger' : 'text';
+
+  const openCompletionSheet = () => navigation.navigate('CompletionSheet', { reminderId });
+
+  return (
+    <SwipeRow
+      recordId={reminderId}
+      title={title}
+      titleColor={color}
+      subtitle={
+        <>
+          {nextDue > today ? dueText : <Emphasis color={color}>{dueText}</Emphasis>}
+          {` · ${formatFrequency(t, reminder)}`}
+        </>
+      }
+      // The key stops a recycled row from animating from another reminder's progress.
+      leading={<ProgressRing key={reminderId} reminder={reminder} size={42} />}
+      control={
+        <Checkbox
+          isChecked={isJustCompleted}
+          accessibilityLabel={t('common.markRecordDone', { name: title })}
+          onPress={isJustCompleted ? () => runSaveAction(undoChange) : openCompletionSheet}
+        />
+      }
+      swipeAction={{ label: t('common.done'), icon: 'check', onCommit: openCompletionSheet }}
+      onDelete={() => confirmDeletion(reminder)}
+      onPress={() => navigation.navigate('ReminderDetail', { reminderId })}
+    />
+  );
+});

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonProps } from '@/components/Button';
+import { Emphasis } from '@/components/Emphasis';
+import { EmptyState } from '@/components/EmptyState';
+import { TabScreen } from '@/components/layout/TabScreen';
+import { type CardSection, SectionCardList } from '@/components/list/SectionCardList';
+import { groupReminders } from '@/domain/reminderList';
+import type { Category } from '@/domain/schemas/category';
+import type { Reminder } from '@/domain/schemas/reminder';
+import { useAppState, useData } from '@/hooks/useAppStore';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useRecord } from '@/hooks/useRecord';
+
+import { CategoryChips } from './CategoryChips';
+import { ReminderRow } from './ReminderRow';
+import { RemindersEmptyState } from './RemindersEmptyState';
+import { useDueCounts } from './useDueCounts';
+import { getCategoryAppearance } from '../categories/categoryAppearance';
+
+function renderReminderRow(reminder: Reminder) {
+  return <ReminderRow reminder={reminder} />;
+}
+
+function useReminderSections(filterCategory: Category | undefined): CardSection<Reminder>[] {
+  const { t } = useTranslation();
+  const { compareText } = useFormatters();
+  const reminders = useData('reminders');
+  const categories = useData('categories');
+  const sortOrder = useData('settings').sortOrders.reminders;
+
+  return useMemo(
+    () =>
+      groupReminders({ reminders, categories }, sortOrder, compareText)
+        .filter((group) => !filterCategory || group.category === filterCategory)
+        .map((group) => ({
+          id: group.category?.id ?? '',
+          strip: {
+            title: group.category?.name ?? t('categories.uncategorised'),
+            palette: getCategoryAppearance(group.category).palette,
+          },
+          rows: group.reminders,
+        })),
+    [reminders, categories, sortOrder, compareText, filterCategory, t],
+  );
+}
+
+function DueSummary() {
+  const { t } = useTranslation();
+  const { overdueCount, dueTodayCount } = useDueCounts();
+
+  if (overdueCount + dueTodayCount === 0) return t('reminders.nothingDue');
+  return (
+    <>
+      {overdueCount > 0 && (
+        <Emphasis color="danger">{t('common.overdueCount', { count: overdueCount })}</Emphasis>
+      )}
+      {overdueCount > 0 && dueTodayCount > 0 && ' · '}
+      {dueTodayCount > 0 && t('reminders.dueTodayCount', { count: dueTodayCount })}
+    </>
+  );
+}
+
+export function RemindersScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [filterCategoryId, setFilterCategoryId] = useState<string | null>(null);
+  const filterCategory = useRecord('categories', filterCategoryId);
+  const sections = useReminderSections(filterCategory);
+  const isEmpty = useAppState((state) => state.data.reminders.length === 0);
+
+  const addAction: ButtonProps = {
+    label: t('reminders.add'),
+    icon: 'plus',
+    onPress: () =>
+      navigation.navigate('ReminderEdit', { preset: { categoryId: filterCategory?.id } }),
+  };
+
+  return (
+    <TabScreen section="reminders" isEmpty={isEmpty} summary={<DueSummary />} addAction={addAction}>
+      {!isEmpty && (
+        <CategoryChips selectedId={filterCategory?.id ?? null} onSelect={setFilterCategoryId} />
+      )}
+      <SectionCardList
+        sections={sections}
+        renderRow={renderReminderRow}
+        scrollResetKey={filterCategory?.id}
+        ListEmptyComponent={
+          filterCategory && !isEmpty ? (
+            <EmptyState
+              icon={getCategoryAppearance(filterCategory).icon}
+              title={t('reminders.noMatch.title', { name: filterCategory.name })}
+              message={t('reminders.noMatch.message')}
+            />
+          ) : (
+            <RemindersEmptyState addAction={addAction} />
+          )
+        }
+      />
+    </TabScreen>
+  );
+}
