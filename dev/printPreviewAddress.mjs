@@ -1,0 +1,1 @@
+console.log('Browser preview: http://localhost:8081/preview.html');
