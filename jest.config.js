@@ -1,4 +1,4 @@
-const LOGIC_DIRECTORIES = 'domain,storage,store,notifications,i18n,plugins';
+const LOGIC_DIRECTORIES = 'domain,storage,store,notifications,i18n';
 const PLATFORM_DIRECTORIES = 'acceptance,screens,components,hooks,navigation,device,theme';
 
 const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
@@ -35,5 +35,6 @@ module.exports = {
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
+    { displayName: 'release', testMatch: ['<rootDir>/test/release/*.test.ts'] },
   ],
 };
