@@ -19,7 +19,7 @@ export function PreviewDateTimePicker({
     <input
       type={mode}
       aria-label={accessibilityLabel}
-      defaultValue={value}
+      defaultValue={value ?? ''}
       min={minimumDate}
       max={maximumDate}
       // Unlike a native picker, the input also reports incomplete values.

@@ -31,8 +31,8 @@ export interface MenuProps {
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   accessibilityLabel: string;
-  /** `YYYY-MM-DD` in date mode, `HH:MM` in time mode. */
-  value: string;
+  /** `YYYY-MM-DD` in date mode, `HH:MM` in time mode, or null if the field is empty. */
+  value: string | null;
   minimumDate?: string;
   maximumDate?: string;
   onChange: (value: string) => void;

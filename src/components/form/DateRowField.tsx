@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/services/ServicesContext';
 import { iconSize } from '@/theme/tokens';
@@ -32,7 +31,6 @@ export function DateRowField({
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const { formatRelativeDate } = useFormatters();
-  const today = useToday();
   const { isOpen, togglePicker, closePicker } = usePickerToggle();
   const date = field.state.value;
 
@@ -68,7 +66,7 @@ export function DateRowField({
           {...dateLimits}
           mode="date"
           accessibilityLabel={t('form.picker', { label })}
-          value={date ?? today}
+          value={date}
           onChange={field.handleChange}
           onClose={closePicker}
         />
