@@ -1,5 +1,6 @@
 const DECIMAL_PATTERN = /^(.*?)(?:[.,٫](\d{1,2}))?$/;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}( \d{3})+$/;
+const FULL_WIDTH_OR_SPACE_PATTERN = /[\uff01-\uff5e\s]/g;
 
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
@@ -11,7 +12,9 @@ function getNumberFormat(languageTag: string): Intl.NumberFormat {
 
 /** Converts the locale's digits, full-width forms, no-break spaces and apostrophes to ASCII. */
 function convertToAscii(text: string, numberFormat: Intl.NumberFormat): string {
-  let asciiText = text.normalize('NFKC').replaceAll('’', "'");
+  let asciiText = text
+    .replace(FULL_WIDTH_OR_SPACE_PATTERN, (character) => character.normalize('NFKC'))
+    .replaceAll('’', "'");
   for (let digit = 0; digit <= 9; digit += 1) {
     asciiText = asciiText.replaceAll(numberFormat.format(digit), String(digit));
   }
