@@ -81,9 +81,15 @@ export function ChipBar({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   chip: { borderRadius: radius.pill, borderWidth: 0 },
   chipWithIcon: { paddingLeft: spacing.xs },
-  label: { ...typography.chip, marginVertical: spacing.md, marginRight: 14, minHeight: 0 },
-  labelWithoutIcon: { marginLeft: 14 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, paddingVertical: HIT_SLOP },
+  label: { ...typography.chip, marginVertical: spacing.md, marginRight: spacing.lg, minHeight: 0 },
+  labelWithoutIcon: { marginLeft: spacing.lg },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: spacing.md,
+    paddingVertical: HIT_SLOP,
+  },
   centeredGroup: { justifyContent: 'center' },
   bar: { flexGrow: 0, flexShrink: 0 },
   barContent: {

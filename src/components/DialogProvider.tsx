@@ -73,6 +73,8 @@ const useStyles = createThemedStyles((colors) => ({
     maxHeight: '90%',
     marginHorizontal: inset.page,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.separator,
     backgroundColor: colors.card,
   },
   scrollView: { flexGrow: 0 },

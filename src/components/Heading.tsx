@@ -7,9 +7,14 @@ import { Text } from './Text';
 
 /** A longer title uses the smaller display size, so that it takes fewer lines. */
 const MAX_LARGE_TITLE_LENGTH = 32;
+const MAX_LARGE_HERO_LENGTH = 20;
 
 export function getTitleVariant(title: string): 'title' | 'hero' {
   return title.length > MAX_LARGE_TITLE_LENGTH ? 'hero' : 'title';
+}
+
+export function getHeroVariant(text: string): 'hero' | 'heading' {
+  return text.length > MAX_LARGE_HERO_LENGTH ? 'heading' : 'hero';
 }
 
 interface Props {

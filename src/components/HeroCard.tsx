@@ -5,6 +5,7 @@ import { useColors } from '@/theme/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';
 import { getToneColors, type Tone } from '@/theme/tones';
 
+import { getHeroVariant } from './Heading';
 import { Text } from './Text';
 
 interface Props {
@@ -22,7 +23,7 @@ export function HeroCard({ tone, leading, title, subtitle }: Props) {
     <View accessible style={[styles.card, { backgroundColor: tint }]}>
       {leading}
       <View style={styles.titles}>
-        <Text variant="hero" style={{ color: text }}>
+        <Text variant={getHeroVariant(title)} style={{ color: text }}>
           {title}
         </Text>
         <Text variant="metadata" weight="medium" style={{ color: text }}>

@@ -14,6 +14,7 @@ interface Props {
   query: string;
   onChange: (query: string) => void;
   onSubmit?: () => void;
+  submitBehavior?: 'submit' | 'blurAndSubmit';
   autoFocus?: boolean;
   autoCapitalize?: 'none' | 'words';
   fill?: 'card' | 'surface';

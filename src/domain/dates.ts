@@ -33,3 +33,11 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 export function getLaterDate(first: string, second: string): string {
   return first > second ? first : second;
 }
+
+const UTC_INSTANT_LENGTH = '2027-01-01T00:00:00.000Z'.length;
+
+/** Returns `instant` in the format of `toISOString`, in which instants compare as strings. */
+export function normalizeInstant(instant: string): string {
+  const isNormalized = instant.length === UTC_INSTANT_LENGTH && instant.endsWith('Z');
+  return isNormalized ? instant : new Date(instant).toISOString();
+}

@@ -28,6 +28,14 @@ export function useFormatters() {
         return formatters.formatDate(date, style, today);
       },
 
+      /** Returns "today", "yesterday" or "on 12 Dec", to end a sentence about a past date. */
+      formatDatePhrase: (date: string): string => {
+        const dayCount = countDaysBetween(today, date);
+        if (dayCount === 0) return t('common.datePhrase.today');
+        if (dayCount === -1) return t('common.datePhrase.yesterday');
+        return t('common.datePhrase.other', { date: formatters.formatDate(date, 'short', today) });
+      },
+
       /** Returns "today", "in 12 days" or "3 days overdue". */
       formatDueText: (dueDate: string): string => {
         const dayCount = countDaysBetween(today, dueDate);

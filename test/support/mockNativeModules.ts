@@ -27,3 +27,6 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
 }));
+
+// The ScrollView mock has no native tag, which Reanimated needs to track the scroll offset.
+jest.requireActual('react-native').ScrollView.prototype.getScrollableNode = () => 1;

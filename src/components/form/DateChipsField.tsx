@@ -68,14 +68,15 @@ export function DateChipsField({ field, label, presets, ...dateLimits }: Props) 
   );
 }
 
-/** A date no later than today, with Today and Yesterday as presets. */
-export function PastDateField(props: Omit<Props, 'presets' | 'maximumDate'>) {
+/** A date with Today and Yesterday as presets. `maximumDate` defaults to today. */
+export function PastDateField(props: Omit<Props, 'presets'>) {
   const { t } = useTranslation();
   const today = useToday();
+  const { minimumDate = '', maximumDate = today } = props;
   const presets = [
     { label: t('common.today'), date: today },
     { label: t('common.yesterday'), date: addToDate(today, -1, 'day') },
-  ].filter((preset) => preset.date >= (props.minimumDate ?? ''));
+  ].filter(({ date }) => date >= minimumDate && date <= maximumDate);
 
-  return <DateChipsField {...props} presets={presets} maximumDate={today} />;
+  return <DateChipsField {...props} presets={presets} maximumDate={maximumDate} />;
 }

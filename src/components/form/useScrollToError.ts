@@ -1,5 +1,6 @@
 import { createContext, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 /** Space kept above an error, so that its field is also visible. */
 const SCROLL_MARGIN = 140;
@@ -9,13 +10,9 @@ export const FieldErrorViewsContext = createContext<Set<View> | null>(null);
 
 /** Lets a form's scroll container reveal the first field error after a submit. */
 export function useScrollToError() {
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useAnimatedRef<ScrollView>();
   const contentRef = useRef<View>(null);
   const [errorViews] = useState(() => new Set<View>());
-
-  const setScrollView = (scrollView: ScrollView | null) => {
-    scrollViewRef.current = scrollView;
-  };
 
   const scrollToError = () => {
     // The errors of this submit mount in the next render.
@@ -28,5 +25,5 @@ export function useScrollToError() {
     });
   };
 
-  return { setScrollView, contentRef, errorViews, scrollToError };
+  return { scrollViewRef, contentRef, errorViews, scrollToError };
 }

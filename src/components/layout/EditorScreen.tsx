@@ -13,6 +13,7 @@ import { FieldErrorViewsContext, useScrollToError } from '../form/useScrollToErr
 import { TextButton } from '../TextButton';
 import { contentStyles } from './contentStyles';
 import { SaveErrorNotice } from './SaveErrorNotice';
+import { ScrollViewRefContext } from './ScrollViewRefContext';
 
 interface Props extends PropsWithChildren {
   onSubmit: () => Promise<void>;
@@ -23,7 +24,7 @@ export function EditorScreen({ onSubmit, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const closeScreen = useCloseScreen();
-  const { setScrollView, contentRef, errorViews, scrollToError } = useScrollToError();
+  const { scrollViewRef, contentRef, errorViews, scrollToError } = useScrollToError();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -38,13 +39,15 @@ export function EditorScreen({ onSubmit, children }: Props) {
       </View>
       <SaveErrorNotice />
       <KeyboardAwareScrollView
-        ref={setScrollView}
+        ref={scrollViewRef}
         bottomOffset={minHeight.fieldRow}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={contentStyles.page}>
-          <FieldErrorViewsContext value={errorViews}>{children}</FieldErrorViewsContext>
+          <FieldErrorViewsContext value={errorViews}>
+            <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
+          </FieldErrorViewsContext>
         </View>
       </KeyboardAwareScrollView>
     </View>

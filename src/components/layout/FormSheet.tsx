@@ -27,7 +27,7 @@ export function FormSheet({
 }: Props) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { setScrollView, contentRef, errorViews, scrollToError } = useScrollToError();
+  const { scrollViewRef, contentRef, errorViews, scrollToError } = useScrollToError();
 
   const handleDelete = () => {
     closeScreen();
@@ -47,7 +47,7 @@ export function FormSheet({
       }
     >
       <ScrollView
-        ref={setScrollView}
+        ref={scrollViewRef}
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}

@@ -8,7 +8,7 @@ import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { inset, radius, spacing } from '@/theme/tokens';
 
-import { getTitleVariant } from '../Heading';
+import { getHeroVariant } from '../Heading';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { ActionButtons, type ActionButtonsProps } from './ActionButtons';
@@ -40,11 +40,7 @@ export function Sheet({ title, subtitle, primaryAction, secondaryAction, childre
       <View style={styles.grabber} />
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text
-            role="heading"
-            variant={getTitleVariant(title) === 'title' ? 'hero' : 'heading'}
-            numberOfLines={2}
-          >
+          <Text role="heading" variant={getHeroVariant(title)} numberOfLines={2}>
             {title}
           </Text>
           {subtitle !== undefined && (

@@ -1,13 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, type ScrollView, StyleSheet, View } from 'react-native';
-import type { AnimatedRef } from 'react-native-reanimated';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { playLightHaptic } from '@/services/haptics';
 import { spacing } from '@/theme/tokens';
 
 import { IconTarget } from '../IconButton';
+import { ScrollViewRefContext } from '../layout/ScrollViewRefContext';
 
 interface Props<Item> {
   items: Item[];
@@ -15,8 +15,6 @@ interface Props<Item> {
   renderRow: (item: Item, dragHandle: ReactNode) => ReactNode;
   /** Returns whether the new order was applied. */
   onReorder: (orderedIds: string[]) => boolean;
-  /** The enclosing scroll view, which scrolls when a row is dragged to its edge. */
-  scrollViewRef?: AnimatedRef<ScrollView>;
 }
 
 /** Rows that are reordered by dragging a handle, or through the handle's accessibility actions. */
@@ -24,9 +22,9 @@ export function ReorderableList<Item extends { id: string; name: string }>({
   items,
   renderRow,
   onReorder,
-  scrollViewRef,
 }: Props<Item>) {
   const { t } = useTranslation();
+  const scrollViewRef = useContext(ScrollViewRefContext);
   // The grid keeps a dragged order, so it is remounted if that order is not applied.
   const [gridKey, setGridKey] = useState(0);
 

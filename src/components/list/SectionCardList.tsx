@@ -44,7 +44,7 @@ function getItemType(item: ListItem<unknown>): string {
 
 interface Props<Row> extends Pick<
   RecordListProps<unknown>,
-  'scrollResetKey' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'keyboardDismissMode'
+  'scrollResetKey' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'onScrollBeginDrag'
 > {
   sections: readonly CardSection<Row>[];
   /** Should be stable and return a memoised component, so that a save re-renders only its rows. */

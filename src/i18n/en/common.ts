@@ -41,6 +41,7 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
+  datePhrase: { today: 'today', yesterday: 'yesterday', other: 'on {{date}}' },
   due: {
     today: 'today',
     future_one: 'in {{count}} day',

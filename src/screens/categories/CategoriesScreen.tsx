@@ -8,6 +8,7 @@ import { PageHeading } from '@/components/Heading';
 import { IconTile } from '@/components/IconTile';
 import { contentStyles } from '@/components/layout/contentStyles';
 import { PageScreen } from '@/components/layout/PageScreen';
+import { ScrollViewRefContext } from '@/components/layout/ScrollViewRefContext';
 import { ListRow } from '@/components/list/ListRow';
 import { ReorderableList } from '@/components/list/ReorderableList';
 import { Text } from '@/components/Text';
@@ -53,29 +54,30 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
             message={t('categories.emptyMessage')}
           />
         )}
-        <ReorderableList
-          items={sortedCategories}
-          scrollViewRef={scrollViewRef}
-          onReorder={(orderedIds) => runSaveAction(() => reorderCategories(orderedIds))}
-          renderRow={(category, dragHandle) => {
-            const count = remindersByCategoryId.get(category.id)?.length ?? 0;
-            return (
-              <ListRow
-                title={category.name}
-                aria-label={t('categories.row', { name: category.name, count })}
-                dragHandle={dragHandle}
-                leading={<IconTile {...getCategoryAppearance(category)} />}
-                trailing={
-                  <Text variant="metadata" color="textSecondary">
-                    {count}
-                  </Text>
-                }
-                hasChevron
-                onPress={() => navigation.navigate('CategoryEdit', { categoryId: category.id })}
-              />
-            );
-          }}
-        />
+        <ScrollViewRefContext value={scrollViewRef}>
+          <ReorderableList
+            items={sortedCategories}
+            onReorder={(orderedIds) => runSaveAction(() => reorderCategories(orderedIds))}
+            renderRow={(category, dragHandle) => {
+              const count = remindersByCategoryId.get(category.id)?.length ?? 0;
+              return (
+                <ListRow
+                  title={category.name}
+                  aria-label={t('categories.row', { name: category.name, count })}
+                  dragHandle={dragHandle}
+                  leading={<IconTile {...getCategoryAppearance(category)} />}
+                  trailing={
+                    <Text variant="metadata" color="textSecondary">
+                      {count}
+                    </Text>
+                  }
+                  hasChevron
+                  onPress={() => navigation.navigate('CategoryEdit', { categoryId: category.id })}
+                />
+              );
+            }}
+          />
+        </ScrollViewRefContext>
       </Animated.ScrollView>
     </PageScreen>
   );
