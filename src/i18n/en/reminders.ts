@@ -79,7 +79,7 @@ export const reminders = {
     lastDone: 'Last done {{date}}',
     neverDone: 'Not done before',
     editing: 'Edit this history entry',
-    lastTime: 'Last time',
+    lastTime: 'Last time:',
     doneOn: 'Done on',
     notePlaceholder: 'Anything to remember next time?',
     nextDue: 'Next due <value>{{date}}</value>',

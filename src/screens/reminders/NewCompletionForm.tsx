@@ -2,7 +2,6 @@ import { useSelector } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/layout/FormSheet';
-import { Notice } from '@/components/Notice';
 import { applyNewCompletion, createCompletionInputSchema, isBackdated } from '@/domain/completions';
 import type { Reminder } from '@/domain/schemas/reminder';
 import { useActions, useToday } from '@/hooks/useAppStore';
@@ -11,6 +10,7 @@ import { useSaveForm } from '@/hooks/useSaveForm';
 
 import { CompletionFields } from './CompletionFields';
 import { NextDuePreview } from './NextDuePreview';
+import { PreviousNote } from './PreviousNote';
 
 interface Props {
   reminder: Reminder;
@@ -52,9 +52,7 @@ export function NewCompletionForm({ reminder, previousNote }: Props) {
       submitIcon="check"
       onSubmit={submitForm}
     >
-      {previousNote !== '' && (
-        <Notice tone="amber" title={t('reminders.completion.lastTime')} message={previousNote} />
-      )}
+      {previousNote !== '' && <PreviousNote note={previousNote} />}
       <CompletionFields form={form} />
       <NextDuePreview
         nextDue={applyNewCompletion(reminder, doneOn).nextDue}
