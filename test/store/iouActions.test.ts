@@ -1,0 +1,46 @@
+import { loadData } from '@/storage/loadData';
+
+import { createMoneyIou, createPeople, createRepayment } from '../support/records';
+import { createTestStore } from '../support/testStore';
+
+function createIouStore() {
+  return createTestStore({
+    people: createPeople('A'),
+    ious: [createMoneyIou(), createMoneyIou({ id: 'parking', direction: 'iOwe' })],
+    repayments: [createRepayment()],
+  });
+}
+
+it('settles several IOUs in one state update', () => {
+  const { store, actions } = createIouStore();
+  const statusUpdates = [];
+  store.subscribe(({ data }) => statusUpdates.push(data.ious.map((iou) => iou.status)));
+
+  actions.settleIous(['loan', 'parking']);
+
+  expect(statusUpdates).toEqual([['settled', 'settled']]);
+});
+
+it('settles on the current value of today', () => {
+  const { store, actions, storage } = createIouStore();
+  store.setState({ today: '2027-04-02' });
+
+  actions.settleIous(['loan']);
+
+  expect(loadData(storage).data.ious[0].settledAt).toBe('2027-04-02');
+});
+
+it.each([0, 1, 2])(
+  'keeps both collections when a settling repayment fails after %i writes',
+  (writeCount) => {
+    const { actions, storage, getData } = createIouStore();
+    const previousData = getData();
+    const input = { amount: 20, date: '2027-03-05', note: '' };
+    storage.remainingWriteCount = writeCount;
+
+    expect(() => actions.updateRepayment('repayment', input)).toThrow('Write failed');
+
+    storage.remainingWriteCount = Infinity;
+    expect(loadData(storage).data).toEqual(previousData);
+  },
+);
