@@ -10,12 +10,17 @@ type ResponseListener = (response: NotificationResponse) => void;
 /** An in-memory Notifier with a settable permission status and failure mode. */
 export class FakeNotifier implements Notifier {
   readonly pending = new Map<string, Omit<PendingNotification, 'id'>>();
-  permissionStatus: PermissionStatus = 'granted';
+  permissionStatus: PermissionStatus;
   /** The status that a request changes `undetermined` to. */
   promptResult: PermissionStatus = 'granted';
   shouldFail = false;
+  wereSystemSettingsOpened = false;
   private listener: ResponseListener | null = null;
   private launchResponse: NotificationResponse | null = null;
+
+  constructor(permissionStatus: PermissionStatus = 'granted') {
+    this.permissionStatus = permissionStatus;
+  }
 
   schedule = async (id: string, title: string, body: string, fireAt: Date) => {
     if (this.shouldFail) throw new Error(`Scheduling failed: id=${id}`);
@@ -36,6 +41,10 @@ export class FakeNotifier implements Notifier {
   requestPermission = async () => {
     if (this.permissionStatus === 'undetermined') this.permissionStatus = this.promptResult;
     return this.permissionStatus;
+  };
+
+  openSystemSettings = async () => {
+    this.wereSystemSettingsOpened = true;
   };
 
   subscribeToResponses = (listener: ResponseListener) => {
