@@ -1,0 +1,60 @@
+import { advanceTime, enterForeground, pressButton, pressControl } from '../support/interactions';
+import { createReminder } from '../support/records';
+import { renderApp } from '../support/renderApp';
+
+const UNDO_DURATION_MS = 6000;
+
+let app;
+
+beforeEach(async () => {
+  app = await renderApp({ data: { reminders: [createReminder()] } });
+  app.applyTimeZoneChange.mockClear();
+});
+
+it('is applied on foreground with the stack at its root', async () => {
+  await enterForeground();
+
+  expect(app.applyTimeZoneChange).toHaveBeenCalledTimes(1);
+});
+
+it('is not applied on foreground while an editor is open', async () => {
+  await pressButton('Add reminder');
+
+  await enterForeground();
+
+  expect(app.applyTimeZoneChange).not.toHaveBeenCalled();
+});
+
+it('is applied on return to the root', async () => {
+  await pressButton('Add reminder');
+
+  await pressButton('Cancel');
+
+  expect(app.applyTimeZoneChange).toHaveBeenCalledTimes(1);
+});
+
+it('is not applied if a notification tap arrives just after the foreground event', async () => {
+  const response = { notificationId: 'due:gutters', action: 'open' };
+  setTimeout(() => app.notifier.emitResponse(response), 200);
+
+  await enterForeground();
+
+  expect(app.applyTimeZoneChange).not.toHaveBeenCalled();
+});
+
+describe('after a completion', () => {
+  beforeEach(async () => {
+    await pressControl('checkbox', 'Mark Clean gutters done');
+    await pressButton('Mark done');
+  });
+
+  it('is not applied while Undo is offered', () => {
+    expect(app.applyTimeZoneChange).not.toHaveBeenCalled();
+  });
+
+  it('is applied when the Undo offer ends', async () => {
+    await advanceTime(UNDO_DURATION_MS);
+
+    expect(app.applyTimeZoneChange).toHaveBeenCalledTimes(1);
+  });
+});
