@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { useActions } from '@/hooks/useAppStore';
+import { useServices } from '@/services/ServicesContext';
+
+/** Returns a function that opens the app's page in the system settings. */
+export function useSystemSettings(): () => void {
+  const { t } = useTranslation();
+  const { notifier } = useServices();
+  const { showToast } = useActions();
+
+  return () => {
+    notifier
+      .openSystemSettings()
+      .catch(() => showToast({ message: t('settings.openSettingsFailed'), tone: 'error' }));
+  };
+}
