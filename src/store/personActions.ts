@@ -1,4 +1,4 @@
-import { addPerson } from '@/domain/people';
+import { addPerson, deletePerson, renamePerson } from '@/domain/people';
 
 import type { ActionContext } from './actionContext';
 
@@ -10,5 +10,8 @@ export function createPersonActions({ getData, commitChanges, createId }: Action
       commitChanges(addPerson(getData(), name, personId, new Date()));
       return personId;
     },
+    renamePerson: (personId: string, name: string) =>
+      commitChanges(renamePerson(getData(), personId, name)),
+    deletePerson: (personId: string) => commitChanges(deletePerson(getData(), personId)),
   };
 }
