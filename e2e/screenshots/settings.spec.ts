@@ -8,7 +8,9 @@ test('settings', async ({ page }) => {
   await pressButton(page, /^Default time/);
   await captureScreen(page, 'settings/time-picker');
   await pressButton(page, /^Default time/);
-  await page.getByText(/^Tallymate( [\d.]+)?$/).scrollIntoViewIfNeeded();
+  // The end of the page is furthest from the top on the small phone.
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.getByText(/^Tallymate [\d.]+$/).evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'settings/footer');
 });
 
