@@ -1,6 +1,16 @@
-import type { FileService } from '@/services/fileService';
+import type { FileService, PickedFile } from '@/services/fileService';
 
 const fileNamesByUri = new Map<string, string>();
+
+function createPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    // A browser reads the original file and makes no copy.
+    deleteCopy: () => undefined,
+  };
+}
 
 /** Exports through a browser download and picks through a file input. */
 export const browserFiles: FileService = {
@@ -25,14 +35,7 @@ export const browserFiles: FileService = {
       input.oncancel = () => resolve(null);
       input.onchange = () => {
         const file = input.files?.[0];
-        resolve(
-          file
-            ? {
-                byteCount: file.size,
-                readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-              }
-            : null,
-        );
+        resolve(file ? createPickedFile(file) : null);
       };
       input.click();
     }),

@@ -1,0 +1,63 @@
+import { DATA_KEYS } from '@/domain/appData';
+import {
+  createExportFile,
+  createRawExportFile,
+  exceedsSizeLimit,
+  type ExportFile,
+} from '@/domain/exportFile';
+import type { KeyValueStore } from '@/storage/keyValueStore';
+import { readRawValues } from '@/storage/loadData';
+
+import type { ActionContext } from './actionContext';
+
+/** `tooLarge` means that the file was written and offered, but exceeds the limit of a restore. */
+type ExportError = 'writeFailed' | 'shareFailed' | 'tooLarge';
+
+type WrittenFile = ExportFile & { uri: string };
+
+/** A damaged journal can list a key that has no backup. That key's own value is then exported. */
+function readRecoverableValues(storage: KeyValueStore): Map<string, string> {
+  const rawValues = readRawValues(storage);
+  for (const key of DATA_KEYS) {
+    const value = rawValues.get(key) ?? storage.get(key);
+    if (value !== undefined) rawValues.set(key, value);
+  }
+  return rawValues;
+}
+
+function writeExportFile({ store, storage, files, commitChanges }: ActionContext): WrittenFile {
+  const now = new Date();
+  const { data, loadError } = store.getState();
+  const settings = { ...data.settings, lastExportedAt: now.toISOString() };
+  const file = loadError
+    ? createRawExportFile(readRecoverableValues(storage), now)
+    : createExportFile({ ...data, settings }, now);
+  const uri = files.writeExportFile(file.name, file.text);
+  try {
+    if (!loadError) commitChanges({ settings });
+  } catch {
+    // An export matters most when storage is failing, so it continues without lastExportedAt.
+  }
+  return { ...file, uri };
+}
+
+/** The action exports the data, or the raw stored values if they are unreadable. It never rejects. */
+export function createExportAction(context: ActionContext) {
+  let isExporting = false;
+
+  return async (): Promise<ExportError | null> => {
+    // A second share sheet cannot open while one is showing.
+    if (isExporting) return null;
+    isExporting = true;
+    let file: WrittenFile | undefined;
+    try {
+      file = writeExportFile(context);
+      await context.files.shareFile(file.uri);
+      return exceedsSizeLimit(file) ? 'tooLarge' : null;
+    } catch {
+      return file ? 'shareFailed' : 'writeFailed';
+    } finally {
+      isExporting = false;
+    }
+  };
+}
