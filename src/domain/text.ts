@@ -6,10 +6,54 @@ interface NamedRecord extends Identified {
   name: string;
 }
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const PRINTABLE_ASCII_TEXT = /^[ -~]*$/;
+const NON_ASCII_CHARACTERS = /[^ -~]/g;
+const ACCENTS_AND_VARIATION_SELECTORS = /[\u0300-\u036f]|[\ufe00-\ufe0f]/g;
 // iOS smart punctuation replaces a typed apostrophe with one of these.
 const CURLY_APOSTROPHES = /[‘’]/g;
 
+/** Characters that have no Unicode decomposition, and the text that is typed for each. */
+const PLAIN_EQUIVALENTS: Partial<Record<string, string>> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+};
+
+/** Removes differences of case, accents and typographic punctuation. */
+export function foldText(text: string): string {
+  // Most text needs no Unicode normalisation, which is the slow step.
+  if (PRINTABLE_ASCII_TEXT.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS_AND_VARIATION_SELECTORS, '')
+    .replace(NON_ASCII_CHARACTERS, (character) => PLAIN_EQUIVALENTS[character] ?? character);
+}
+
+/** Returns the folded words of `query`. */
+export function getQueryTerms(query: string): string[] {
+  return foldText(query).match(/\S+/g) ?? [];
+}
+
+/** Tests whether `text` contains every word of `query`, ignoring case and accents. */
+export function matchesQuery(text: string, query: string): boolean {
+  const foldedText = foldText(text);
+  return getQueryTerms(query).every((term) => foldedText.includes(term));
+}
+
+/** Keeps accents, because "Rene" and "René" are different names. */
 function normalizeName(name: string): string {
   return name
     .trim()
@@ -19,18 +63,14 @@ function normalizeName(name: string): string {
     .replace(/\s+/g, ' ');
 }
 
-/** Tests for a substring, ignoring case and accents. */
-export function matchesQuery(text: string, query: string): boolean {
-  const foldText = (value: string) => normalizeName(value).replace(COMBINING_MARKS, '');
-  return foldText(text).includes(foldText(query));
+export function isSameName(first: string, second: string): boolean {
+  return normalizeName(first) === normalizeName(second);
 }
 
 /** Returns a name schema that rejects the names in `records`, except that of `editedId`. */
 export function createUniqueNameSchema(records: readonly NamedRecord[], editedId?: string) {
-  return nameSchema.refine((name) => {
-    const normalizedName = normalizeName(name);
-    return records.every(
-      (record) => record.id === editedId || normalizeName(record.name) !== normalizedName,
-    );
-  }, withErrorCode('duplicateName'));
+  return nameSchema.refine(
+    (name) => records.every((record) => record.id === editedId || !isSameName(record.name, name)),
+    withErrorCode('duplicateName'),
+  );
 }

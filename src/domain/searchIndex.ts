@@ -1,0 +1,122 @@
+import type { AppData } from './appData';
+import { groupRecords } from './records';
+import type { Iou } from './schemas/iou';
+import type { Must } from './schemas/must';
+import type { Person } from './schemas/person';
+import type { Reminder } from './schemas/reminder';
+import type { Rotation } from './schemas/rotation';
+import type { ShoutGroup } from './schemas/shout';
+import { foldText } from './text';
+
+interface SearchText {
+  text: string;
+  foldedText: string;
+}
+
+export interface SearchNote extends SearchText {
+  /** The date of the history entry that has this note. Absent for the record's own note. */
+  date?: string;
+}
+
+interface SearchFields {
+  title: SearchText;
+  /** The record's category, members, person or recommender. */
+  names: SearchText;
+  notes: SearchNote[];
+}
+
+export type SearchEntry = SearchFields &
+  (
+    | { section: 'reminders'; record: Reminder }
+    | { section: 'shouts'; record: ShoutGroup }
+    | { section: 'turns'; record: Rotation }
+    | { section: 'ious'; record: Iou }
+    | { section: 'musts'; record: Must }
+    | { section: 'people'; record: Person }
+  );
+
+function indexText(text: string): SearchText {
+  return { text, foldedText: foldText(text) };
+}
+
+/** Returns a function from a parent's id to the notes of its history entries. */
+function indexHistory<Entry extends { note: string }>(
+  entries: readonly Entry[],
+  getParentId: (entry: Entry) => string,
+  getDate: (entry: Entry) => string,
+): (parentId: string) => SearchNote[] {
+  const entriesWithNotes = entries.filter((entry) => entry.note !== '');
+  const entriesByParentId = groupRecords(entriesWithNotes, getParentId);
+  return (parentId) =>
+    (entriesByParentId.get(parentId) ?? []).map((entry) => ({
+      text: entry.note,
+      foldedText: foldText(entry.note),
+      date: getDate(entry),
+    }));
+}
+
+/** Returns a function from ids to their names. It omits the owner and removed records. */
+function indexNames(records: readonly { id: string; name: string }[]) {
+  const namesById = new Map<string | null, string>(records.map(({ id, name }) => [id, name]));
+  return (ids: readonly (string | null)[]) =>
+    indexText(ids.flatMap((id) => namesById.get(id) ?? []).join(', '));
+}
+
+/** Returns one entry for each record that a result can open, with all of its text folded. */
+export function buildSearchIndex(data: AppData): SearchEntry[] {
+  const getPersonNames = indexNames(data.people);
+  const getCategoryNames = indexNames(data.categories);
+  const getDate = (entry: { date: string }) => entry.date;
+  const getShoutNotes = indexHistory(data.shouts, (shout) => shout.groupId, getDate);
+  const getRepaymentNotes = indexHistory(data.repayments, (repayment) => repayment.iouId, getDate);
+  const getCompletionNotes = indexHistory(
+    data.completions,
+    (completion) => completion.reminderId,
+    (completion) => completion.doneOn,
+  );
+
+  return [
+    ...data.people.map((record): SearchEntry => ({
+      section: 'people',
+      record,
+      title: indexText(record.name),
+      names: indexText(''),
+      notes: [],
+    })),
+    ...data.reminders.map((record): SearchEntry => ({
+      section: 'reminders',
+      record,
+      title: indexText(record.title),
+      names: getCategoryNames([record.categoryId]),
+      notes: [indexText(record.notes), ...getCompletionNotes(record.id)],
+    })),
+    ...data.shoutGroups.map((record): SearchEntry => ({
+      section: 'shouts',
+      record,
+      title: indexText(record.name),
+      names: getPersonNames(record.memberIds),
+      notes: getShoutNotes(record.id),
+    })),
+    ...data.rotations.map((record): SearchEntry => ({
+      section: 'turns',
+      record,
+      title: indexText(record.name),
+      names: getPersonNames(record.memberIds),
+      notes: [],
+    })),
+    ...data.ious.map((record): SearchEntry => ({
+      section: 'ious',
+      record,
+      title: indexText(record.item ?? record.amount.toFixed(2)),
+      names: getPersonNames([record.personId]),
+      notes: [indexText(record.note), ...getRepaymentNotes(record.id)],
+    })),
+    ...data.musts.map((record): SearchEntry => ({
+      section: 'musts',
+      record,
+      title: indexText(record.title),
+      names: getPersonNames([record.recommenderId]),
+      notes: [indexText(record.note), indexText(record.link)],
+    })),
+  ];
+}

@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Emphasis } from '@/components/Emphasis';
+import { ListRow } from '@/components/list/ListRow';
+import type { SearchResult } from '@/domain/search';
+import { highlightExcerpt, highlightText, type TextSegment } from '@/domain/searchHighlight';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { useEntryPresentation } from './useEntryPresentation';
+
+function HighlightedText({ segments }: { segments: readonly TextSegment[] }) {
+  return segments.map(({ text, isMatch }, index) =>
+    isMatch ? (
+      <Emphasis key={index} isUnderlined>
+        {text}
+      </Emphasis>
+    ) : (
+      text
+    ),
+  );
+}
+
+export const SearchResultRow = memo(function SearchResultRow({ result }: { result: SearchResult }) {
+  const { entry, terms } = result;
+  const { note, noteTerms = [] } = result.match;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const presentation = useEntryPresentation(entry);
+
+  const names = entry.names.text ? (
+    <>
+      {presentation.namesPrefix}
+      <HighlightedText segments={highlightExcerpt(entry.names.text, terms)} />
+    </>
+  ) : (
+    presentation.namesFallback
+  );
+  const excerpt = note && (
+    <>
+      {note.date && t('search.prefixes.date', { date: formatDate(note.date) })}
+      <HighlightedText segments={highlightExcerpt(note.text, noteTerms)} />
+    </>
+  );
+  // An excerpt replaces the names, except in an IOU, whose title does not identify it.
+  const firstDetail = excerpt && entry.section !== 'ious' ? undefined : names;
+  const secondDetail = excerpt ?? presentation.status;
+
+  const openResult = () => {
+    Keyboard.dismiss();
+    presentation.openRecord();
+  };
+
+  return (
+    <ListRow
+      variant="card"
+      leading={presentation.leading}
+      title={
+        <HighlightedText segments={highlightText(presentation.title ?? entry.title.text, terms)} />
+      }
+      subtitle={
+        (firstDetail ?? secondDetail) && (
+          <>
+            {firstDetail}
+            {firstDetail && secondDetail && ' · '}
+            {secondDetail}
+          </>
+        )
+      }
+      hasChevron
+      onPress={openResult}
+    />
+  );
+});
