@@ -4,11 +4,19 @@ import { useEffect } from 'react';
 
 import { DialogProvider } from '@/components/DialogProvider';
 import { FeedbackTimeouts } from '@/components/FeedbackTimeouts';
+import { useAppState } from '@/hooks/useAppStore';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { ErrorBoundary } from '@/screens/data/ErrorBoundary';
+import { RecoveryNavigation } from '@/screens/data/RecoveryNavigation';
 import type { Services } from '@/services/services';
 import { fontAssets } from '@/theme/fontAssets';
 
 import { AppProviders } from './AppProviders';
+
+function AppContent() {
+  const loadError = useAppState((state) => state.loadError);
+  return loadError ? <RecoveryNavigation /> : <AppNavigation />;
+}
 
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
@@ -21,7 +29,9 @@ export function App({ services }: { services: Services }) {
   return (
     <AppProviders services={services}>
       <FeedbackTimeouts />
-      <DialogProvider>{isReady && <AppNavigation />}</DialogProvider>
+      <ErrorBoundary>
+        <DialogProvider>{isReady && <AppContent />}</DialogProvider>
+      </ErrorBoundary>
     </AppProviders>
   );
 }

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PageHeading } from '@/components/Heading';
+import { Notice } from '@/components/Notice';
+import type { AppData } from '@/domain/appData';
+import { toIsoDate } from '@/domain/dates';
+import { useAppState, useDataSnapshot } from '@/hooks/useAppStore';
+import { useFormatters } from '@/hooks/useFormatters';
+import { spacing } from '@/theme/tokens';
+
+import { ExportRow } from './ExportRow';
+import { RecordCountTable } from './RecordCountTable';
+
+interface Props {
+  file: { fileName: string; exportedAt: string | null; data: AppData };
+  hasDataToLose: boolean;
+}
+
+export function RestorePreview({ file: { fileName, exportedAt, data }, hasDataToLose }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const currentData = useDataSnapshot();
+  const loadError = useAppState((state) => state.loadError);
+  const fileTitle =
+    exportedAt === null
+      ? t('data.restore.ready')
+      : t('data.restore.made', { date: formatDate(toIsoDate(new Date(exportedAt)), 'long') });
+
+  return (
+    <>
+      <PageHeading
+        title={t('data.restore.title')}
+        subtitle={t(hasDataToLose ? 'data.restore.replacesAll' : 'data.restore.replacesNothing')}
+      />
+      <View style={styles.file}>
+        <Notice tone="mint" icon="file-check-outline" title={fileTitle} message={fileName} />
+        {hasDataToLose && <ExportRow label={t('data.export.currentLabel')} />}
+      </View>
+      <RecordCountTable currentData={loadError ? null : currentData} fileData={data} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  file: { gap: spacing.md },
+});

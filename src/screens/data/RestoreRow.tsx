@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow } from '@/components/form/FieldRow';
+
+export function RestoreRow({ subtitle }: { subtitle?: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <FieldRow
+      icon="tray-arrow-down"
+      label={t('data.restore.label')}
+      subtitle={subtitle}
+      hasChevron
+      onPress={() => navigation.navigate('Restore')}
+    />
+  );
+}
