@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getLaterDate } from './dates';
 import { createSettlementCheck } from './iouDates';
 import { createAmountInputSchema } from './money';
-import type { Identified } from './records';
+import { findRecord, type Identified } from './records';
 import { sumRepayments } from './repayments';
 import { createPastDateSchema, currencySchema, dateSchema, noteSchema } from './schemas/fields';
 import { type Iou, IOU_DIRECTIONS, itemSchema, type Repayment } from './schemas/iou';
@@ -22,7 +22,8 @@ export interface IouFormValues extends CommonFields {
 }
 
 interface IouContext {
-  people: readonly Identified[];
+  /** Called at validation, because the picker adds and selects a person in one event. */
+  getPeople: () => readonly Identified[];
   /** Undefined for a new IOU. */
   iou: Iou | undefined;
   /** The repayments of `iou`. */
@@ -30,13 +31,14 @@ interface IouContext {
 }
 
 /** Only a settled IOU can keep a removed person. A draft's person can also be removed meanwhile. */
-function createPersonIdSchema({ people, iou }: IouContext) {
-  const allowedIds = people.map((person) => person.id);
-  if (iou?.status === 'settled') allowedIds.push(iou.personId);
+function createPersonIdSchema({ getPeople, iou }: IouContext) {
+  const settledPersonId = iou?.status === 'settled' ? iou.personId : null;
   return z
-    .string()
-    .nullable()
-    .pipe(z.enum(allowedIds, withErrorCode('personRequired')));
+    .string(withErrorCode('personRequired'))
+    .refine(
+      (personId) => personId === settledPersonId || findRecord(getPeople(), personId) !== undefined,
+      withErrorCode('personRequired'),
+    );
 }
 
 function createIouDateSchema({ iou, repayments }: IouContext, today: string) {

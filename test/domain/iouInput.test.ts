@@ -17,7 +17,7 @@ const VALID_VALUES = {
 };
 
 function parseValues(values, { people = createPeople('A'), iou, repayments = [] } = {}) {
-  const schema = createIouInputSchema({ people, iou, repayments }, TODAY, 'en-AU');
+  const schema = createIouInputSchema({ getPeople: () => people, iou, repayments }, TODAY, 'en-AU');
   return schema.safeParse({ ...VALID_VALUES, ...values });
 }
 
