@@ -4,8 +4,9 @@ import { type Money, sumByCurrency } from './money';
 import { groupRecords } from './records';
 import { calculateRemainder, sumRepayments } from './repayments';
 import type { Iou, Repayment } from './schemas/iou';
+import type { Person } from './schemas/person';
 import type { SortOrders } from './schemas/settings';
-import { type Comparator, compareDates, sortNewestFirst } from './sorting';
+import { type Comparator, compareDates, sortNewestFirst, sortRecords } from './sorting';
 
 export type IouFilter = Pick<Iou, 'direction' | 'status'>;
 
@@ -28,19 +29,24 @@ export function createIouEntries<T extends Iou>(
   }));
 }
 
-/** Returns a comparator that orders IOUs by a key, with those that have no key last. */
-function createKeyComparator(
-  getKey: (iou: Iou) => string | null | undefined,
-  compareKeys: Comparator<string>,
-): Comparator<Iou> {
-  return (first, second) => {
-    const firstKey = getKey(first);
-    const secondKey = getKey(second);
-    if (firstKey === secondKey) return 0;
-    if (!firstKey) return 1;
-    if (!secondKey) return -1;
-    return compareKeys(firstKey, secondKey);
-  };
+/** IOUs without a due date are last. */
+function sortByDueDate(ious: readonly Iou[]): Iou[] {
+  const datedIous = ious
+    .filter((iou) => iou.dueDate !== null)
+    .sort((first, second) => compareDates(first.dueDate ?? '', second.dueDate ?? ''));
+  return [...datedIous, ...ious.filter((iou) => iou.dueDate === null)];
+}
+
+/** IOUs of removed people are last. Collation is slow, so it sorts the people, not the IOUs. */
+function sortByPerson(
+  ious: readonly Iou[],
+  people: readonly Person[],
+  compareText: Comparator<string>,
+): Iou[] {
+  const iousByPersonId = groupRecords(ious, (iou) => iou.personId);
+  const sortedPeople = sortRecords(people, (first, second) => compareText(first.name, second.name));
+  const personIds = new Set([...sortedPeople.map((person) => person.id), ...iousByPersonId.keys()]);
+  return [...personIds].flatMap((personId) => iousByPersonId.get(personId) ?? []);
 }
 
 /** Returns the matching IOUs in `sortOrder`, then newest first, by settled date if there is one. */
@@ -50,34 +56,30 @@ export function listIous(
   sortOrder: SortOrders['ious'],
   compareText: Comparator<string>,
 ): IouEntry[] {
-  const sortedIous = sortNewestFirst(
+  let sortedIous = sortNewestFirst(
     ious.filter((iou) => iou.direction === direction && iou.status === status),
     (iou) => iou.settledAt ?? iou.date,
   );
-  if (sortOrder === 'dueDate') {
-    sortedIous.sort(createKeyComparator((iou) => iou.dueDate, compareDates));
-  }
-  if (sortOrder === 'person') {
-    const namesById = new Map(people.map((person) => [person.id, person.name]));
-    sortedIous.sort(createKeyComparator((iou) => namesById.get(iou.personId), compareText));
-  }
+  if (sortOrder === 'dueDate') sortedIous = sortByDueDate(sortedIous);
+  if (sortOrder === 'person') sortedIous = sortByPerson(sortedIous, people, compareText);
   return createIouEntries(sortedIous, repayments);
 }
 
-/** Returns one total per currency, with `preferredCurrency` first and the others by code. */
-export function sumRemainders(entries: readonly IouEntry[], preferredCurrency: string): Money[] {
-  const remainders = entries.flatMap(({ iou, repaidAmount }) =>
-    iou.kind === 'money' ? calculateRemainder(iou, repaidAmount) : [],
-  );
-  return sortByCurrency(sumByCurrency(remainders), preferredCurrency);
-}
-
+/** Sorts `values`, which has one value per currency, by code, with `preferredCurrency` first. */
 export function sortByCurrency<T extends Money>(
   values: readonly T[],
   preferredCurrency: string,
 ): T[] {
   const getKey = ({ currency }: Money) => (currency === preferredCurrency ? '' : currency);
-  return [...values].sort((first, second) => (getKey(first) < getKey(second) ? -1 : 1));
+  return sortRecords(values, (first, second) => (getKey(first) < getKey(second) ? -1 : 1));
+}
+
+/** Returns one total per currency. */
+export function sumRemainders(entries: readonly IouEntry[], preferredCurrency: string): Money[] {
+  const remainders = entries.flatMap(({ iou, repaidAmount }) =>
+    iou.kind === 'money' ? calculateRemainder(iou, repaidAmount) : [],
+  );
+  return sortByCurrency(sumByCurrency(remainders), preferredCurrency);
 }
 
 export function countOpenIous(ious: readonly Iou[], today: string) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { calculateBalances } from '@/domain/balances';
 import { addRepayment, calculateRemainder, sumRepayments } from '@/domain/repayments';
