@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChipsField } from '@/components/form/ChipsField';
+import { PersonField } from '@/components/form/PersonField';
+import { TextRowField } from '@/components/form/TextRowField';
+import { SectionHeading } from '@/components/Heading';
+import { EditorScreen } from '@/components/layout/EditorScreen';
+import { IOU_DIRECTIONS } from '@/domain/schemas/iou';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { IouDateFields } from './IouDateFields';
+import { IouKindFields } from './IouKindFields';
+import { useIouForm } from './useIouForm';
+
+export function IouEditScreen({ route }: ScreenProps<'IouEdit'>) {
+  const { t } = useTranslation();
+  const { form, submitForm, hasRepayments } = useIouForm(route.params);
+  const directionOptions = IOU_DIRECTIONS.map((value) => ({
+    value,
+    label: t(`ious.directions.${value}`),
+  }));
+
+  return (
+    <EditorScreen onSubmit={submitForm}>
+      <form.Field name="direction">
+        {(field) => <ChipsField field={field} options={directionOptions} />}
+      </form.Field>
+      <IouKindFields form={form} isLocked={hasRepayments} />
+
+      <SectionHeading title={t('ious.edit.who')} />
+      <form.Field name="personId">
+        {(field) => <PersonField field={field} label={t('ious.edit.person')} mode="required" />}
+      </form.Field>
+
+      <SectionHeading title={t('common.when')} />
+      <IouDateFields form={form} />
+
+      <SectionHeading title={t('common.details')} />
+      <form.Field name="note">
+        {(field) => (
+          <TextRowField
+            field={field}
+            icon="text"
+            label={t('form.note')}
+            placeholder={t('ious.edit.notePlaceholder')}
+          />
+        )}
+      </form.Field>
+    </EditorScreen>
+  );
+}

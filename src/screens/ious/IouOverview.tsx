@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FieldRow } from '@/components/form/FieldRow';
+import { SectionHeading } from '@/components/Heading';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { isIouOverdue } from '@/domain/iouDates';
+import type { Iou } from '@/domain/schemas/iou';
+import { useData, useToday } from '@/hooks/useAppStore';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/i18n/joinDetails';
+import { createThemedStyles } from '@/theme/ThemeContext';
+import { iconSize, minHeight, spacing } from '@/theme/tokens';
+
+import { IouHeading } from './IouHeading';
+import { RepaymentProgress } from './RepaymentProgress';
+
+function DueRows({ iou, dueDate }: { iou: Iou; dueDate: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDate, formatDueText, formatTime } = useFormatters();
+  const { defaultNotifyTime } = useData('settings');
+  const today = useToday();
+  const isOpen = iou.status === 'open';
+  const color = isIouOverdue(iou, today) ? 'danger' : 'text';
+
+  return (
+    <>
+      <FieldRow
+        icon="calendar-clock-outline"
+        label={t('ious.detail.due')}
+        titleColor={color}
+        trailing={
+          <Text weight="bold" color={color} style={styles.dueText}>
+            {joinDetails([formatDate(dueDate, 'short', today), isOpen && formatDueText(dueDate)])}
+          </Text>
+        }
+      />
+      {isOpen && iou.notificationEnabled && dueDate >= today && (
+        <FieldRow
+          icon="bell-outline"
+          label={t('ious.detail.notification')}
+          value={formatTime(defaultNotifyTime)}
+        />
+      )}
+    </>
+  );
+}
+
+function NoteRow({ note }: { note: string }) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.noteRow}>
+      <Icon name="text" size={iconSize.row} />
+      <Text selectable variant="row" style={styles.note}>
+        {note}
+      </Text>
+    </View>
+  );
+}
+
+/** Everything on the detail screen above the history entries. */
+export function IouOverview({ iou, repaidAmount }: { iou: Iou; repaidAmount: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+
+  return (
+    <>
+      <IouHeading iou={iou} repaidAmount={repaidAmount} />
+      {iou.kind === 'money' && <RepaymentProgress iou={iou} repaidAmount={repaidAmount} />}
+      {iou.settledAt !== null && (
+        <FieldRow
+          icon="check-circle-outline"
+          label={t('ious.detail.settledOn')}
+          titleColor="brandText"
+          value={formatDate(iou.settledAt, 'short', today)}
+          hasChevron
+          onPress={() => navigation.navigate('SettledDateSheet', { iouId: iou.id })}
+        />
+      )}
+      {iou.dueDate !== null && <DueRows iou={iou} dueDate={iou.dueDate} />}
+      {iou.note !== '' && <NoteRow note={iou.note} />}
+      <SectionHeading title={t('common.history')} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dueText: { maxWidth: '100%' },
+  noteRow: {
+    flexDirection: 'row',
+    gap: spacing.lg,
+    paddingVertical: (minHeight.fieldRow - iconSize.row) / 2,
+    borderBottomWidth: 1,
+    borderColor: colors.separator,
+  },
+  note: { flex: 1 },
+}));

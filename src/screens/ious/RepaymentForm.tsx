@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+
+import { AmountField } from '@/components/form/AmountField';
+import { PastDateField } from '@/components/form/DateChipsField';
+import { TextField } from '@/components/form/TextField';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { Notice } from '@/components/Notice';
+import { getMaximumEntryDate } from '@/domain/iouDates';
+import type { RepaymentContext } from '@/domain/repaymentInput';
+import type { Repayment } from '@/domain/schemas/iou';
+import { useActions, useToday } from '@/hooks/useAppStore';
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { useRepaymentForm } from './useRepaymentForm';
+
+export function RepaymentForm(context: RepaymentContext) {
+  const { iou, repayments, editedRepayment } = context;
+  const { t } = useTranslation();
+  const { deleteRepayment } = useActions();
+  const { formatDate, formatMoney } = useFormatters();
+  const confirmDeletion = useDeleteConfirmation();
+  const today = useToday();
+  const { form, submitForm, maximum, nextRemainder } = useRepaymentForm(context);
+  const isSettling = nextRemainder?.amount === 0;
+
+  const confirmRepaymentDeletion = ({ id, amount, date }: Repayment) =>
+    confirmDeletion({
+      title: t('ious.repayment.deleteTitle', { date: formatDate(date) }),
+      message: t(`ious.repayment.deleteMessage.${iou.status}`, {
+        money: formatMoney({ amount, currency: iou.currency }),
+      }),
+      undoMessage: t('ious.repayment.deleted'),
+      onDelete: () => deleteRepayment(id),
+    });
+
+  return (
+    <FormSheet
+      title={t('ious.repayment.title')}
+      subtitle={t(
+        editedRepayment ? 'ious.repayment.remainderWithoutEdited' : 'ious.repayment.remainder',
+        { money: formatMoney(maximum) },
+      )}
+      submitLabel={t(isSettling ? 'ious.settle' : 'ious.repayment.save')}
+      submitIcon={isSettling ? 'check' : undefined}
+      onSubmit={submitForm}
+      onDelete={editedRepayment && (() => confirmRepaymentDeletion(editedRepayment))}
+    >
+      <form.Field name="amount">
+        {(field) => (
+          <AmountField
+            variant="box"
+            amountField={field}
+            label={t('ious.edit.amount')}
+            currency={iou.currency}
+            autoFocus={!editedRepayment}
+          />
+        )}
+      </form.Field>
+      {nextRemainder && (
+        <Notice
+          tone="mint"
+          icon={isSettling ? 'check-circle-outline' : 'cash'}
+          message={
+            isSettling
+              ? t('ious.repayment.settles')
+              : t('ious.repayment.leaves', { money: formatMoney(nextRemainder) })
+          }
+        />
+      )}
+      <form.Field name="date">
+        {(field) => (
+          <PastDateField
+            field={field}
+            label={t('ious.repayment.paidOn')}
+            minimumDate={iou.date}
+            maximumDate={iou.settledAt ?? getMaximumEntryDate(iou, repayments, today)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="note">
+        {(field) => (
+          <TextField
+            field={field}
+            label={t('form.optionalNote')}
+            placeholder={t('ious.repayment.notePlaceholder')}
+            multiline
+          />
+        )}
+      </form.Field>
+    </FormSheet>
+  );
+}

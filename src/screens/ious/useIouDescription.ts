@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Iou } from '@/domain/schemas/iou';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePersonName } from '@/hooks/usePersonName';
+
+/** Returns the text that identifies an IOU, such as "$20.00 lent to Sam". */
+export function useIouDescription(iou: Iou): string {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const getPersonName = usePersonName();
+
+  return t(`ious.description.${iou.direction}`, {
+    subject: iou.kind === 'money' ? formatMoney(iou) : iou.item,
+    name: getPersonName(iou.personId),
+  });
+}
