@@ -1,0 +1,90 @@
+import {
+  enterText,
+  getControl,
+  openPreview,
+  pressButton,
+  pressTab,
+  test,
+} from '../support/preview';
+import { captureScreen } from '../support/screenshots';
+
+async function openTurns(page, options) {
+  await openPreview(page, options);
+  await pressTab(page, 'Turns');
+}
+
+test('first rotation', async ({ page }) => {
+  await openTurns(page);
+  await captureScreen(page, 'turns/empty');
+  await pressButton(page, 'Add rotation');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'turns/edit-field-error');
+  await enterText(page, 'Name', 'Bins out');
+  await pressButton(page, 'Add people');
+  await getControl(page, 'checkbox', 'You').click();
+  await enterText(page, 'Search or add a name', 'Mohammed');
+  await pressButton(page, 'Add person “Mohammed”');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'turns/new');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'turns/one-record');
+  await pressButton(page, /^Bins out/);
+  await captureScreen(page, 'turns/detail-no-history');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'turns/undo');
+});
+
+for (const fixture of ['sample', 'longText']) {
+  test(`rotation screens with the ${fixture} fixture`, async ({ page }) => {
+    await openTurns(page, { fixture });
+    await captureScreen(page, `turns/list-${fixture}`);
+    await pressButton(page, /^Book club host/);
+    await captureScreen(page, `turns/detail-${fixture}`);
+    await pressButton(page, 'Set current');
+    await captureScreen(page, `turns/set-current-${fixture}`);
+    await pressButton(page, 'Close');
+    await pressButton(page, /^Edit Book club host/);
+    await captureScreen(page, `turns/edit-${fixture}`);
+    await pressButton(page, 'Cancel');
+    await pressButton(page, /^Delete Book club host/);
+    await captureScreen(page, `turns/delete-dialog-${fixture}`);
+  });
+}
+
+test('circle of eight members with the longest names', async ({ page }) => {
+  await openTurns(page, { fixture: 'longText' });
+  await pressButton(page, /^Mark Bins out/);
+  await getControl(page, 'button', 'Undo').waitFor({ state: 'hidden' });
+  await pressButton(page, /^Bins out/);
+  await captureScreen(page, 'turns/detail-full-circle');
+});
+
+test('history entry dialog', async ({ page }) => {
+  await openTurns(page, { fixture: 'sample' });
+  await pressButton(page, /^Book club host/);
+  await pressButton(page, /^Mei skipped/);
+  await captureScreen(page, 'turns/delete-entry-dialog');
+});
+
+test('hundreds of rotations', async ({ page }) => {
+  await openTurns(page, { fixture: 'large' });
+  await captureScreen(page, 'turns/list-large');
+  await getControl(page, 'button', /Up now/)
+    .first()
+    .click();
+  await captureScreen(page, 'turns/detail-large');
+});
+
+test('failed rotation saves', async ({ page }) => {
+  await openTurns(page, { fixture: 'sample', storage: 'failing' });
+  await pressButton(page, 'Mark Bins out done');
+  await captureScreen(page, 'turns/done-failed-save');
+  await pressButton(page, /^Drive to netball/);
+  await pressButton(page, 'Set current');
+  await getControl(page, 'radio', 'Mei').click();
+  await captureScreen(page, 'turns/set-current-failed-save');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Edit Drive to netball');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'turns/edit-failed-save');
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Sheet } from '@/components/layout/Sheet';
+import { ChoiceRow } from '@/components/list/ChoiceRow';
+import { RecordList } from '@/components/list/RecordList';
+import { getRecord } from '@/domain/records';
+import { getCurrentMemberId } from '@/domain/rotations';
+import { useActions, useDataSnapshot } from '@/hooks/useAppStore';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { usePersonName } from '@/hooks/usePersonName';
+import { useSaveAction } from '@/hooks/useSaveAction';
+import type { ScreenProps } from '@/navigation/routes';
+import { minHeight } from '@/theme/tokens';
+
+import { useTurnText } from './useTurnText';
+
+export function CurrentMemberSheet({ route }: ScreenProps<'CurrentMemberSheet'>) {
+  const { t } = useTranslation();
+  const { setCurrentMember } = useActions();
+  const { formatCurrentMember } = useTurnText();
+  const getPersonName = usePersonName();
+  const runSaveAction = useSaveAction();
+  const closeScreen = useCloseScreen();
+  const rotation = getRecord(useDataSnapshot().rotations, route.params.rotationId);
+  const currentId = getCurrentMemberId(rotation);
+  const members = rotation.memberIds.map((id) => ({ id }));
+
+  const pickMember = (personId: string) => {
+    const isSaved = runSaveAction(() => setCurrentMember(rotation.id, personId), {
+      undoMessage: formatCurrentMember(personId),
+      hasHaptic: true,
+    });
+    if (isSaved) closeScreen();
+  };
+
+  return (
+    <Sheet title={t('turns.detail.pickerTitle')} subtitle={rotation.name}>
+      <View style={[styles.list, { maxHeight: members.length * minHeight.listRow }]}>
+        <RecordList
+          layout="sheet"
+          data={members}
+          renderItem={({ item: { id } }) => (
+            <ChoiceRow
+              role="radio"
+              title={getPersonName(id)}
+              leading={<Avatar personId={id} />}
+              isSelected={id === currentId}
+              onPress={id === currentId ? closeScreen : () => pickMember(id)}
+            />
+          )}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexShrink: 1 },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { PageHeading, SectionHeading } from '@/components/Heading';
+import { HeroCard } from '@/components/HeroCard';
+import { getCurrentMemberId, getNextMemberId } from '@/domain/rotations';
+import type { Rotation } from '@/domain/schemas/rotation';
+import { usePersonName } from '@/hooks/usePersonName';
+import { getPaletteForId } from '@/theme/paletteForId';
+import { spacing } from '@/theme/tokens';
+
+import { fitsCircle, RotationCircle } from './RotationCircle';
+import { useTurnText } from './useTurnText';
+
+interface Props {
+  rotation: Rotation;
+  eventCount: number;
+}
+
+/** Everything on the detail screen above its rows. */
+export function RotationOverview({ rotation, eventCount }: Props) {
+  const { id: rotationId, name, memberIds } = rotation;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getPersonName = usePersonName();
+  const { formatNextMember } = useTurnText();
+  const currentId = getCurrentMemberId(rotation);
+  const hasCircle = fitsCircle(rotation);
+
+  return (
+    <>
+      <PageHeading title={name} subtitle={t('common.peopleCount', { count: memberIds.length })} />
+      {hasCircle ? (
+        // The key resets the circle's angles when the members are edited.
+        <RotationCircle key={memberIds.join()} rotation={rotation} eventCount={eventCount} />
+      ) : (
+        <HeroCard
+          tone={getPaletteForId(rotationId)}
+          leading={<Avatar personId={currentId} size={52} />}
+          title={t('turns.upNowWithName', { name: getPersonName(currentId) })}
+          subtitle={formatNextMember(getNextMemberId(rotation))}
+        />
+      )}
+      <Button
+        label={t('turns.setCurrent')}
+        icon="account-arrow-right-outline"
+        variant="secondary"
+        isCompact
+        onPress={() => navigation.navigate('CurrentMemberSheet', { rotationId })}
+        style={styles.setCurrentButton}
+      />
+      {!hasCircle && <SectionHeading title={t('turns.detail.waitingHeading')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  setCurrentButton: { alignSelf: 'center', marginTop: spacing.lg },
+});

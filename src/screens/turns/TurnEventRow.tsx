@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HistoryRow } from '@/components/list/HistoryRow';
+import { toIsoDate } from '@/domain/dates';
+import type { TurnEvent } from '@/domain/schemas/rotation';
+import { useActions } from '@/hooks/useAppStore';
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { useTurnText } from './useTurnText';
+
+interface Props {
+  event: TurnEvent;
+  isLast: boolean;
+}
+
+/** A turn event cannot be edited, so a press asks to delete it. */
+export const TurnEventRow = memo(function TurnEventRow({ event, isLast }: Props) {
+  const { t } = useTranslation();
+  const { deleteTurnEvent } = useActions();
+  const { formatDate, formatRelativeDate } = useFormatters();
+  const confirmDeletion = useDeleteConfirmation();
+  const title = useTurnText().formatEvent(event.action, event.personId);
+  const date = toIsoDate(new Date(event.date));
+
+  return (
+    <HistoryRow
+      title={title}
+      trailingText={formatRelativeDate(date)}
+      marker={event.action === 'done' ? 'filled' : 'hollow'}
+      isLast={isLast}
+      accessibilityHint={t('turns.history.deleteHint')}
+      onPress={() =>
+        confirmDeletion({
+          title: t('common.deleteTitle', { name: title }),
+          message: t('turns.history.deleteMessage', { date: formatDate(date) }),
+          undoMessage: t('common.entryDeleted'),
+          onDelete: () => deleteTurnEvent(event.id),
+        })
+      }
+    />
+  );
+});

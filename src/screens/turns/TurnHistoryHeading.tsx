@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { SectionHeading } from '@/components/Heading';
+import { TallyMarks } from '@/components/TallyMarks';
+import type { TurnEvent } from '@/domain/schemas/rotation';
+import { countTurns } from '@/domain/turnEvents';
+import { joinDetails } from '@/i18n/joinDetails';
+
+export function TurnHistoryHeading({ history }: { history: readonly TurnEvent[] }) {
+  const { t } = useTranslation();
+  const doneCount = countTurns(history, 'done');
+  const skippedCount = countTurns(history, 'skipped');
+  const summary = joinDetails([
+    t('turns.history.doneCount', { count: doneCount }),
+    skippedCount > 0 && t('turns.history.skippedCount', { count: skippedCount }),
+  ]);
+
+  return (
+    <SectionHeading
+      title={t('common.history')}
+      subtitle={history.length === 0 ? t('turns.history.empty') : summary}
+      trailing={<TallyMarks count={doneCount} />}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/Avatar';
+import { ListRow } from '@/components/list/ListRow';
+import { Text } from '@/components/Text';
+import { usePersonName } from '@/hooks/usePersonName';
+
+interface Props {
+  personId: string;
+  /** The number of turns until this member is current. */
+  turnCount: number;
+}
+
+export const WaitingMemberRow = memo(function WaitingMemberRow({ personId, turnCount }: Props) {
+  const { t } = useTranslation();
+  const getPersonName = usePersonName();
+
+  return (
+    <ListRow
+      title={getPersonName(personId)}
+      leading={<Avatar personId={personId} />}
+      trailing={
+        <Text variant="metadata" color="textSecondary">
+          {t('turns.detail.turnsUntil', { count: turnCount })}
+        </Text>
+      }
+    />
+  );
+});

@@ -1,0 +1,29 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getCurrentMemberId, getNextMemberId } from '@/domain/rotations';
+import type { Rotation } from '@/domain/schemas/rotation';
+import type { AdvanceAction } from '@/domain/turnEvents';
+import { useActions } from '@/hooks/useAppStore';
+import { useSaveAction } from '@/hooks/useSaveAction';
+
+import { useTurnText } from './useTurnText';
+
+/** Returns the handler of Done and Skip. All of its calls share one double-tap guard. */
+export function useRotationAdvance(): (rotation: Rotation, action: AdvanceAction) => void {
+  const { t } = useTranslation();
+  const { advanceRotation } = useActions();
+  const { formatCurrentMember, formatEvent } = useTurnText();
+  const runSaveAction = useSaveAction();
+
+  return useCallback(
+    (rotation, action) => {
+      const undoMessage = t('turns.advanced', {
+        event: formatEvent(action, getCurrentMemberId(rotation)),
+        currentMember: formatCurrentMember(getNextMemberId(rotation)),
+      });
+      runSaveAction(() => advanceRotation(rotation.id, action), { undoMessage, hasHaptic: true });
+    },
+    [advanceRotation, formatCurrentMember, formatEvent, runSaveAction, t],
+  );
+}
