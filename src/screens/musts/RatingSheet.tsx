@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet } from '@/components/layout/FormSheet';
+import { ratingInputSchema } from '@/domain/musts';
+import { getRecord } from '@/domain/records';
+import { useActions, useDataSnapshot } from '@/hooks/useAppStore';
+import { usePersonName } from '@/hooks/usePersonName';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { RatingField } from './RatingField';
+
+/** Marks a must done with an optional rating, or changes the rating of a must that is done. */
+export function RatingSheet({ route }: ScreenProps<'RatingSheet'>) {
+  const { t } = useTranslation();
+  const { completeMust, rateMust } = useActions();
+  const getPersonName = usePersonName();
+  const must = getRecord(useDataSnapshot().musts, route.params.mustId);
+  const { title, recommenderId } = must;
+  const isDone = must.status === 'done';
+
+  const { form, submitForm } = useSaveForm({
+    schema: ratingInputSchema,
+    defaultValues: { rating: must.rating },
+    onSave: ({ rating }) => (isDone ? rateMust(must.id, rating) : completeMust(must.id, rating)),
+    getFeedback: () =>
+      isDone ? {} : { undoMessage: t('musts.completed', { name: title }), hasHaptic: true },
+  });
+
+  return (
+    <FormSheet
+      title={t('musts.rating.title')}
+      subtitle={
+        recommenderId === null
+          ? title
+          : t('musts.rating.subtitle', { title, name: getPersonName(recommenderId) })
+      }
+      submitLabel={t(isDone ? 'musts.rating.save' : 'common.markDone')}
+      submitIcon={isDone ? undefined : 'check'}
+      onSubmit={submitForm}
+    >
+      <form.Field name="rating">{(field) => <RatingField field={field} />}</form.Field>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Must } from '@/domain/schemas/must';
+import { useActions } from '@/hooks/useAppStore';
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useSaveAction } from '@/hooks/useSaveAction';
+
+/** Returns the handlers that a must's row and its detail screen share. */
+export function useMustHandlers() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { deleteMust, reopenMust } = useActions();
+  const runSaveAction = useSaveAction();
+  const confirmDeletion = useDeleteConfirmation();
+
+  return {
+    /** Opens the rating sheet for a must that is to do, and reopens one that is done. */
+    toggleStatus: ({ id, title, status }: Must) => {
+      if (status === 'todo') navigation.navigate('RatingSheet', { mustId: id });
+      else
+        runSaveAction(() => reopenMust(id), { undoMessage: t('musts.reopened', { name: title }) });
+    },
+    confirmMustDeletion: ({ id, title }: Must) =>
+      confirmDeletion({
+        title: t('common.deleteTitle', { name: title }),
+        message: t('musts.deleteMessage'),
+        undoMessage: t('common.deleted', { name: title }),
+        onDelete: () => deleteMust(id),
+      }),
+  };
+}
