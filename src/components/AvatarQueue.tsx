@@ -1,24 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { usePersonName } from '@/hooks/usePersonName';
-import { useColors } from '@/theme/ThemeContext';
-import { duration, spacing } from '@/theme/tokens';
+import { createThemedStyles, useColors } from '@/theme/ThemeContext';
+import { duration, radius, spacing } from '@/theme/tokens';
 
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const MAX_AVATAR_COUNT = 4;
+/** From this window width, three avatars with chevrons fit beside a card's button. */
+const MIN_WIDE_WINDOW_WIDTH = 350;
 const LAYOUT_TRANSITION = LinearTransition.duration(duration.standard);
 
+/** The avatars are separated by chevrons if they fit beside a card's button, and overlap if not. */
 export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
   const getPersonName = usePersonName();
   const visibleIds = personIds.slice(0, MAX_AVATAR_COUNT);
   const hiddenCount = personIds.length - visibleIds.length;
+  const isOverlapping = visibleIds.length > (width < MIN_WIDE_WINDOW_WIDTH ? 2 : 3);
 
   return (
     <View
@@ -30,9 +36,13 @@ export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
         {t('common.queuePrefix')}
       </Text>
       {visibleIds.map((personId, index) => (
-        <Animated.View key={personId} layout={LAYOUT_TRANSITION} style={styles.row}>
+        <Animated.View
+          key={personId}
+          layout={LAYOUT_TRANSITION}
+          style={isOverlapping ? styles.overlappingAvatar : styles.row}
+        >
           <Avatar personId={personId} size={28} />
-          {index < visibleIds.length - 1 && (
+          {!isOverlapping && index < visibleIds.length - 1 && (
             <Icon name="chevron-right" size={16} color={colors.textTertiary} />
           )}
         </Animated.View>
@@ -46,8 +56,14 @@ export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   prefix: { marginRight: spacing.md },
-  hiddenCount: { marginLeft: spacing.xs },
-});
+  overlappingAvatar: {
+    marginHorizontal: -spacing.xs,
+    padding: spacing.xxs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+  hiddenCount: { marginLeft: spacing.md },
+}));

@@ -94,7 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
   currencyButton: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.xxs,
     minHeight: minHeight.touchTarget,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.pill,
@@ -103,7 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.xxs,
     borderBottomWidth: 2,
     borderColor: colors.separator,
   },

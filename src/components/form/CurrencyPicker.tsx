@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { searchCurrencies } from '@/domain/currencies';
 import { getUsedCurrencies } from '@/domain/money';
 import { useAppStore } from '@/hooks/useAppStore';
-import { iconSize, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
-import { Icon } from '../Icon';
-import { ListRow } from '../list/ListRow';
+import { ScrollIntoView } from './ScrollIntoView';
+import { ChoiceRow } from '../list/ChoiceRow';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
 
@@ -30,33 +30,35 @@ export function CurrencyPicker({ selectedCode, onSelect }: Props) {
   const hiddenCount = currencies.length - MAX_RESULT_COUNT;
 
   return (
-    <View style={styles.container}>
-      <SearchField label={t('form.currency.search')} query={query} onChange={setQuery} />
-      {currencies.slice(0, MAX_RESULT_COUNT).map(({ code, name }) => (
-        <ListRow
-          key={code}
-          role="radio"
-          aria-checked={code === selectedCode}
-          title={name}
-          leading={
-            <Text weight="bold" style={styles.code}>
-              {code}
-            </Text>
-          }
-          trailing={code === selectedCode && <Icon name="check" size={iconSize.row} />}
-          onPress={() => onSelect(code)}
-        />
-      ))}
-      <Text variant="metadata" color="textSecondary" style={styles.hint}>
-        {currencies.length === 0 && t('form.currency.noMatch')}
-        {hiddenCount > 0 && t('form.currency.more', { count: hiddenCount })}
-      </Text>
-    </View>
+    <ScrollIntoView>
+      <View style={styles.container}>
+        <SearchField label={t('form.currency.search')} query={query} onChange={setQuery} />
+        {currencies.slice(0, MAX_RESULT_COUNT).map(({ code, name }) => (
+          <ChoiceRow
+            key={code}
+            role="radio"
+            isSelected={code === selectedCode}
+            title={name}
+            leading={
+              <Text weight="bold" style={styles.code}>
+                {code}
+              </Text>
+            }
+            onPress={() => onSelect(code)}
+          />
+        ))}
+        <Text variant="metadata" color="textSecondary" style={styles.hint}>
+          {currencies.length === 0 && t('form.currency.noMatch')}
+          {hiddenCount > 0 && t('form.currency.more', { count: hiddenCount })}
+        </Text>
+      </View>
+    </ScrollIntoView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.md },
+  // The minimum height stops an enclosing sheet from resizing on each keystroke.
+  container: { minHeight: 344, paddingTop: spacing.md },
   code: { minWidth: 40 },
   hint: { paddingTop: spacing.md },
 });

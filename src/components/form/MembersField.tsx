@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { usePersonName } from '@/hooks/usePersonName';
-import { usePickerListener } from '@/navigation/pickerResults';
 import { iconSize, spacing } from '@/theme/tokens';
 
 import { Avatar } from '../Avatar';
@@ -12,6 +10,7 @@ import { SectionHeading } from '../Heading';
 import { IconButton } from '../IconButton';
 import { FieldError } from './FieldError';
 import { type FormField, getFieldIssue } from './formField';
+import { usePersonPicker } from './usePersonPicker';
 import { ListRow } from '../list/ListRow';
 import { ReorderableList } from '../list/ReorderableList';
 
@@ -24,22 +23,19 @@ interface Props {
 /** The ordered member list of a shout group or rotation. */
 export function MembersField({ field, hint }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const getPersonName = usePersonName();
-  const pickerId = usePickerListener(field.handleChange);
   const memberIds = field.state.value;
-
-  const openPicker = () => {
-    Keyboard.dismiss();
-    navigation.navigate('PersonPickerSheet', { pickerId, mode: 'members', selectedIds: memberIds });
-  };
+  const issue = getFieldIssue(field);
+  const subtitle = memberIds.length > 1 ? hint : t('form.members.empty');
+  const openPicker = usePersonPicker({
+    mode: 'members',
+    selectedIds: memberIds,
+    onChange: field.handleChange,
+  });
 
   return (
     <>
-      <SectionHeading
-        title={t('form.members.heading')}
-        subtitle={memberIds.length > 1 ? hint : t('form.members.empty')}
-      />
+      <SectionHeading title={t('form.members.heading')} subtitle={issue ? undefined : subtitle} />
       <ReorderableList
         items={memberIds.map((id) => ({ id, name: getPersonName(id) }))}
         onReorder={(orderedIds) => {
@@ -63,7 +59,7 @@ export function MembersField({ field, hint }: Props) {
           />
         )}
       />
-      <FieldError issue={getFieldIssue(field)} />
+      <FieldError issue={issue} />
       <Button
         label={t('form.members.add')}
         icon="account-plus-outline"

@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePersonName } from '@/hooks/usePersonName';
-import { usePickerListener } from '@/navigation/pickerResults';
 import { spacing } from '@/theme/tokens';
 
 import { Avatar } from '../Avatar';
@@ -10,6 +8,7 @@ import { Text } from '../Text';
 import { FieldError } from './FieldError';
 import { FieldRow } from './FieldRow';
 import { type FormField, getFieldIssue } from './formField';
+import { usePersonPicker } from './usePersonPicker';
 
 interface Props {
   field: FormField<string | null>;
@@ -19,19 +18,13 @@ interface Props {
 
 /** An editor row that opens the person picker. */
 export function PersonField({ field, label, mode }: Props) {
-  const navigation = useNavigation();
   const getPersonName = usePersonName();
-  const pickerId = usePickerListener(([pickedId]) => field.handleChange(pickedId ?? null));
   const personId = field.state.value;
-
-  const openPicker = () => {
-    Keyboard.dismiss();
-    navigation.navigate('PersonPickerSheet', {
-      pickerId,
-      mode,
-      selectedIds: personId === null ? [] : [personId],
-    });
-  };
+  const openPicker = usePersonPicker({
+    mode,
+    selectedIds: personId === null ? [] : [personId],
+    onChange: ([pickedId]) => field.handleChange(pickedId ?? null),
+  });
 
   return (
     <>

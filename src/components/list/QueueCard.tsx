@@ -29,8 +29,10 @@ export function QueueCard({ recordId, strip, waitingIds, action, onPress, childr
         <View style={styles.currentMember}>{children}</View>
       </Touchable>
       <View style={styles.footer}>
-        {/* The key stops a recycled card from animating from another record's queue. */}
-        <AvatarQueue key={recordId} personIds={waitingIds} />
+        <View style={styles.queue}>
+          {/* The key stops a recycled card from animating from another record's queue. */}
+          <AvatarQueue key={recordId} personIds={waitingIds} />
+        </View>
         <Button {...action} isCompact style={styles.action} />
       </View>
     </View>
@@ -54,5 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.lg,
   },
-  action: { marginLeft: 'auto' },
+  // The queue takes the free width, so the button grows only after it wraps to its own line.
+  queue: { flexGrow: 1000 },
+  action: { flexGrow: 1 },
 }));
