@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/list/ListRow';
+import type { ShoutGroup } from '@/domain/schemas/shout';
+import { getNextPayerId } from '@/domain/shouts';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/i18n/joinDetails';
+
+import { SHOUT_KIND_APPEARANCES } from './shoutAppearance';
+import { useGroupShouts } from './useGroupShouts';
+
+interface Props {
+  group: ShoutGroup;
+  personId: string;
+}
+
+/** A shout group on the detail screen of one of its members. */
+export const PersonShoutGroupRow = memo(function PersonShoutGroupRow({ group, personId }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDatePhrase } = useFormatters();
+  const { history, queue } = useGroupShouts(group);
+  const latestShout = history.find((shout) => shout.payerId === personId);
+
+  return (
+    <ListRow
+      title={group.name}
+      subtitle={joinDetails([
+        getNextPayerId(queue) === personId && t('shouts.member.next'),
+        latestShout
+          ? t('shouts.member.latestShout', { when: formatDatePhrase(latestShout.date) })
+          : t('shouts.noShouts'),
+      ])}
+      leading={<IconTile {...SHOUT_KIND_APPEARANCES[group.kind]} />}
+      hasChevron
+      onPress={() => navigation.navigate('ShoutGroupDetail', { groupId: group.id })}
+    />
+  );
+});

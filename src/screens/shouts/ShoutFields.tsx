@@ -1,0 +1,52 @@
+import { useSelector } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+
+import { AmountField } from '@/components/form/AmountField';
+import { PastDateField } from '@/components/form/DateChipsField';
+import { TextField } from '@/components/form/TextField';
+import type { ShoutFormValues } from '@/domain/shouts';
+import type { SaveForm } from '@/hooks/useSaveForm';
+
+import { PayerField } from './PayerField';
+
+interface Props {
+  form: SaveForm<ShoutFormValues>;
+  payerIds: readonly string[];
+}
+
+export function ShoutFields({ form, payerIds }: Props) {
+  const { t } = useTranslation();
+  const currency = useSelector(form.store, (state) => state.values.currency);
+
+  return (
+    <>
+      <form.Field name="payerId">
+        {(field) => <PayerField field={field} payerIds={payerIds} />}
+      </form.Field>
+      <form.Field name="date">
+        {(field) => <PastDateField field={field} label={t('common.when')} />}
+      </form.Field>
+      <form.Field name="amount">
+        {(field) => (
+          <AmountField
+            variant="box"
+            amountField={field}
+            label={t('shouts.sheet.amount')}
+            currency={currency}
+            onCurrencyChange={(code) => form.setFieldValue('currency', code)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="note">
+        {(field) => (
+          <TextField
+            field={field}
+            label={t('form.optionalNote')}
+            placeholder={t('shouts.sheet.notePlaceholder')}
+            multiline
+          />
+        )}
+      </form.Field>
+    </>
+  );
+}

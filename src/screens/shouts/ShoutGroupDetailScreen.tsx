@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { PageScreen } from '@/components/layout/PageScreen';
+import { useRouteRecord } from '@/hooks/useRecord';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { ShoutGroupContent } from './ShoutGroupContent';
+import { useShoutGroupDeletion } from './useShoutGroupDeletion';
+
+export function ShoutGroupDetailScreen({ route, navigation }: ScreenProps<'ShoutGroupDetail'>) {
+  const { groupId } = route.params;
+  const { t } = useTranslation();
+  const confirmDeletion = useShoutGroupDeletion();
+  const group = useRouteRecord('shoutGroups', groupId);
+
+  if (!group) return null;
+  return (
+    <PageScreen
+      record={{
+        name: group.name,
+        onEdit: () => navigation.navigate('ShoutGroupEdit', { groupId }),
+        onDelete: () => confirmDeletion(group),
+      }}
+      primaryAction={{
+        label: t('shouts.record'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('ShoutSheet', { groupId }),
+      }}
+    >
+      <ShoutGroupContent group={group} />
+    </PageScreen>
+  );
+}

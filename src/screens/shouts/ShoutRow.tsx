@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HistoryRow } from '@/components/list/HistoryRow';
+import type { Shout } from '@/domain/schemas/shout';
+import { getShoutMoney } from '@/domain/shoutTallies';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePersonName } from '@/hooks/usePersonName';
+import { joinDetails } from '@/i18n/joinDetails';
+
+interface Props {
+  shout: Shout;
+  isLast: boolean;
+}
+
+export const ShoutRow = memo(function ShoutRow({ shout, isLast }: Props) {
+  const { id: shoutId, groupId, payerId, date, note } = shout;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatRelativeDate } = useFormatters();
+  const getPersonName = usePersonName();
+  const money = getShoutMoney(shout);
+
+  return (
+    <HistoryRow
+      title={joinDetails([getPersonName(payerId), money && formatMoney(money)])}
+      trailingText={formatRelativeDate(date)}
+      note={note}
+      isLast={isLast}
+      accessibilityHint={t('common.editEntryHint')}
+      onPress={() => navigation.navigate('ShoutSheet', { groupId, shoutId })}
+    />
+  );
+});
