@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
 
@@ -8,65 +8,47 @@ import { IconTile } from '@/components/IconTile';
 import { contentStyles } from '@/components/layout/contentStyles';
 import { Sheet } from '@/components/layout/Sheet';
 import { ChoiceRow } from '@/components/list/ChoiceRow';
-import { ListRow } from '@/components/list/ListRow';
 import { RecordList } from '@/components/list/RecordList';
 import { SearchField } from '@/components/SearchField';
 import { OWNER_ID } from '@/domain/schemas/person';
-import { sortRecords } from '@/domain/sorting';
-import { createUniqueNameSchema, matchesQuery } from '@/domain/text';
-import { useActions, useData } from '@/hooks/useAppStore';
+import { isSameName, matchesQuery } from '@/domain/text';
+import { useActions } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveAction } from '@/hooks/useSaveAction';
-import { sendPickerResult } from '@/navigation/pickerResults';
 import type { ScreenProps } from '@/navigation/routes';
 
-function usePersonOptions(isOwnerOffered: boolean) {
-  const { t } = useTranslation();
-  const { compareText } = useFormatters();
-  const people = useData('people');
+import { AddPersonRow } from './AddPersonRow';
+import { usePersonNameSchema } from './usePersonNameSchema';
+import { usePersonPickerState } from './usePersonPickerState';
+import { useSortedPeople } from './useSortedPeople';
 
-  return useMemo(() => {
-    const sortedPeople = sortRecords(people, (first, second) =>
-      compareText(first.name, second.name),
-    );
-    return isOwnerOffered
-      ? [{ id: OWNER_ID, name: t('common.you') }, ...sortedPeople]
-      : sortedPeople;
-  }, [people, isOwnerOffered, compareText, t]);
-}
-
-/** Sends every change of selection at once, so dismissing the sheet loses no choice. */
 export function PersonPickerSheet({ route, navigation }: ScreenProps<'PersonPickerSheet'>) {
-  const { pickerId, mode, title } = route.params;
+  const { mode, title } = route.params;
   const isMultiple = mode === 'members';
   const { t } = useTranslation();
   const { addPerson } = useActions();
   const runSaveAction = useSaveAction({ isRepeatable: true });
   const closeScreen = useCloseScreen();
+  const { query, setQuery, selectedIds, selectPerson, togglePerson, clearSelection } =
+    usePersonPickerState(route.params);
+  const people = useSortedPeople();
+  const nameSchema = usePersonNameSchema();
   const inputRef = useRef<TextInput>(null);
-  const [query, setQuery] = useState('');
-  const [selectedIds, setSelectedIds] = useState(route.params.selectedIds);
-  const options = usePersonOptions(isMultiple);
-  const newName = createUniqueNameSchema(options).safeParse(query);
-  const isQueryEmpty = query.trim() === '';
 
-  const changeSelection = (personIds: string[]) => {
-    setQuery('');
-    setSelectedIds(personIds);
-    sendPickerResult(pickerId, personIds);
-    if (!isMultiple) closeScreen();
-  };
+  const options = isMultiple ? [{ id: OWNER_ID, name: t('common.you') }, ...people] : people;
+  const typedName = query.trim();
+  const matches = options.filter((option) => matchesQuery(option.name, typedName));
+  const exactMatch = matches.find((option) => isSameName(option.name, typedName));
+  const isNewName = typedName !== '' && !exactMatch;
+  const nameIssue = isNewName ? nameSchema.safeParse(typedName).error?.issues[0] : undefined;
+  // A query with only partial matches can be an unfinished name, so Return does not add it.
+  const isSubmittable = exactMatch !== undefined || (isNewName && matches.length === 0);
 
-  const pickPerson = (personId: string) => {
-    if (!isMultiple) changeSelection([personId]);
-    else if (selectedIds.includes(personId))
-      changeSelection(selectedIds.filter((id) => id !== personId));
-    else changeSelection([...selectedIds, personId]);
-  };
+  const addTypedPerson = () => runSaveAction(() => selectPerson(addPerson(typedName)));
 
-  const addTypedPerson = () => {
-    if (newName.success) runSaveAction(() => pickPerson(addPerson(newName.data)));
+  const submitQuery = () => {
+    if (exactMatch) selectPerson(exactMatch.id);
+    else if (isSubmittable && !nameIssue) addTypedPerson();
   };
 
   const openPeopleScreen = () => {
@@ -89,46 +71,45 @@ export function PersonPickerSheet({ route, navigation }: ScreenProps<'PersonPick
           label={t('people.picker.search')}
           query={query}
           onChange={setQuery}
-          onSubmit={addTypedPerson}
+          onSubmit={submitQuery}
+          // The keyboard stays open after a name, so that several can be added in a row.
+          submitBehavior={isSubmittable ? 'submit' : 'blurAndSubmit'}
           autoCapitalize="words"
+          autoFocus={people.length === 0}
         />
-        <FieldError issue={newName.error?.issues.find((issue) => issue.code === 'too_big')} />
+        <FieldError issue={nameIssue} />
       </View>
       <RecordList
         layout="sheet"
-        data={options.filter((option) => matchesQuery(option.name, query))}
+        data={matches}
+        scrollResetKey={query}
         renderItem={({ item }) => (
           <ChoiceRow
             role={isMultiple ? 'checkbox' : 'radio'}
             title={item.name}
             leading={<Avatar personId={item.id} />}
             isSelected={selectedIds.includes(item.id)}
-            onPress={() => pickPerson(item.id)}
+            onPress={() => togglePerson(item.id)}
           />
         )}
         ListHeaderComponent={
-          mode === 'optional' && isQueryEmpty ? (
+          mode === 'optional' && typedName === '' ? (
             <ChoiceRow
               role="radio"
               title={t('people.picker.noPerson')}
               leading={<IconTile icon="minus" palette="gray" />}
               isSelected={selectedIds.length === 0}
-              onPress={() => changeSelection([])}
+              onPress={clearSelection}
             />
           ) : null
         }
         ListFooterComponent={
-          isQueryEmpty || newName.success ? (
-            <ListRow
-              title={
-                newName.success
-                  ? t('people.picker.addNamed', { name: newName.data })
-                  : t('people.picker.add')
-              }
-              leading={<IconTile icon="plus" palette="gray" />}
-              onPress={isQueryEmpty ? () => inputRef.current?.focus() : addTypedPerson}
+          exactMatch || nameIssue ? null : (
+            <AddPersonRow
+              name={typedName}
+              onPress={isNewName ? addTypedPerson : () => inputRef.current?.focus()}
             />
-          ) : null
+          )
         }
       />
     </Sheet>

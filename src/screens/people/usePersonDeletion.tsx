@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { getPersonUsage, isPersonInUse, type PersonUsage } from '@/domain/personUsage';
+import type { Person } from '@/domain/schemas/person';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useDialog } from '@/hooks/useDialog';
+
+import { PersonUsageList } from './PersonUsageList';
+
+function getBlockedMessageKey({ shoutGroups, rotations, openIous }: PersonUsage) {
+  if (openIous.length === 0) return 'people.blocked.memberMessage';
+  if (shoutGroups.length + rotations.length === 0) return 'people.blocked.iouMessage';
+  return 'people.blocked.memberAndIouMessage';
+}
+
+/** Returns a function that confirms a deletion, or lists the records that block it. */
+export function usePersonDeletion(): (person: Person) => void {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const showDialog = useDialog();
+  const confirmDeletion = useDeleteConfirmation();
+
+  return ({ id, name }) => {
+    const usage = getPersonUsage(store.getState().data, id);
+    if (isPersonInUse(usage)) {
+      showDialog({
+        title: t('people.blocked.title', { name }),
+        message: t(getBlockedMessageKey(usage)),
+        content: <PersonUsageList usage={usage} />,
+      });
+      return;
+    }
+    confirmDeletion({
+      title: t('common.deleteTitle', { name }),
+      message: t('people.deleteMessage'),
+      undoMessage: t('common.deleted', { name }),
+      onDelete: () => store.actions.deletePerson(id),
+    });
+  };
+}
