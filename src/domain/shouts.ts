@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { AppData, Changes } from './appData';
+import { getLaterDate } from './dates';
 import { createAmountInputSchema } from './money';
 import { getRecord, removeRecord, replaceRecord } from './records';
 import { createPastDateSchema, currencySchema, idSchema, noteSchema } from './schemas/fields';
@@ -28,13 +29,15 @@ export function createShoutInputSchema(today: string, languageTag: string) {
     );
 }
 
-/** Compares two date lists, each newest first. The earlier or missing date sorts first. */
+/** Compares two members' dates from the newest back. The earlier or missing date sorts first. */
 function compareShoutDates(firstDates: readonly string[], secondDates: readonly string[]): number {
-  for (const [index, firstDate] of firstDates.entries()) {
-    const order = compareDates(firstDate, secondDates[index] ?? '');
+  const firstHistory = sortNewestFirst(firstDates, (date) => date);
+  const secondHistory = sortNewestFirst(secondDates, (date) => date);
+  for (const [index, firstDate] of firstHistory.entries()) {
+    const order = compareDates(firstDate, secondHistory[index] ?? '');
     if (order !== 0) return order;
   }
-  return firstDates.length - secondDates.length;
+  return firstHistory.length - secondHistory.length;
 }
 
 /**
@@ -48,11 +51,17 @@ export function getShoutQueue(
   const datesByMemberId = new Map<string, string[]>(memberIds.map((memberId) => [memberId, []]));
   for (const { payerId, date } of shouts) datesByMemberId.get(payerId)?.push(date);
 
+  // compareShoutDates sorts whole histories, so it runs only when the latest dates are equal.
   return Array.from(datesByMemberId, ([memberId, dates]) => ({
     memberId,
-    dates: dates.sort().reverse(),
+    dates,
+    latestDate: dates.reduce(getLaterDate, ''),
   }))
-    .sort((first, second) => compareShoutDates(first.dates, second.dates))
+    .sort(
+      (first, second) =>
+        compareDates(first.latestDate, second.latestDate) ||
+        compareShoutDates(first.dates, second.dates),
+    )
     .map(({ memberId }) => memberId);
 }
 
