@@ -36,13 +36,13 @@ export function CheckMark({ isChecked }: { isChecked: boolean }) {
   );
 }
 
-interface Props {
+export interface CheckboxProps {
   isChecked: boolean;
   accessibilityLabel: string;
   onPress: () => void;
 }
 
-export function Checkbox({ isChecked, accessibilityLabel, onPress }: Props) {
+export function Checkbox({ isChecked, accessibilityLabel, onPress }: CheckboxProps) {
   const styles = useStyles();
 
   return (

@@ -2,7 +2,7 @@ import { data as currencyRecords } from 'currency-codes';
 
 import { matchesQuery } from './text';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
 }

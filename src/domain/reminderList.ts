@@ -6,7 +6,7 @@ import type { Reminder } from './schemas/reminder';
 import type { SortOrders } from './schemas/settings';
 import { type Comparator, compareDates } from './sorting';
 
-export interface ReminderGroup {
+interface ReminderGroup {
   /** Null for uncategorised reminders. */
   category: Category | null;
   reminders: Reminder[];

@@ -18,7 +18,9 @@ export function sortRecords<T>(records: readonly T[], comparator: Comparator<T>)
 
 /** Sorts by date, descending. Among equal dates, the record inserted last comes first. */
 export function sortNewestFirst<T>(records: readonly T[], getDate: (record: T) => string): T[] {
-  return sortRecords(records, (first, second) =>
-    compareDates(getDate(first), getDate(second)),
-  ).reverse();
+  return records
+    .map((record) => ({ record, date: getDate(record) }))
+    .sort((first, second) => compareDates(first.date, second.date))
+    .map(({ record }) => record)
+    .reverse();
 }

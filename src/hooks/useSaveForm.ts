@@ -32,8 +32,6 @@ export function useSaveForm<Values, Input>({
     defaultValues: initialValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: validator },
-    // The schema depends on stored data and today's date, so each submit validates again.
-    canSubmitWhenInvalid: true,
     onSubmit: ({ value }) => {
       if (isClosing) return;
       const input = schema.parse(value);
@@ -48,10 +46,16 @@ export function useSaveForm<Values, Input>({
     navigation.goBack();
   }, [isClosing, navigation]);
 
+  const submitForm = async () => {
+    // handleSubmit stops at an existing error, which may be stale if the schema has changed.
+    await form.validate('submit');
+    await form.handleSubmit();
+  };
+
   return {
     form,
     isClosing,
-    submitForm: () => form.handleSubmit(),
+    submitForm,
     closeForm: () => setIsClosing(true),
   };
 }

@@ -66,7 +66,16 @@ function getTextContent(node) {
   return typeof node === 'string' ? node : node.children.map(getTextContent).join('');
 }
 
-/** Returns the visible texts that match `pattern`, in tree order. */
+/** FlashList positions recycled cells absolutely, so their tree order is not their visible order. */
+function getCellOffset(node) {
+  if (!node) return -1;
+  return node.props.layout?.y ?? getCellOffset(node.parent);
+}
+
+/** Returns the visible texts that match `pattern`, from top to bottom. */
 export function getTexts(pattern) {
-  return screen.queryAllByText(pattern).map(getTextContent);
+  return screen
+    .queryAllByText(pattern)
+    .sort((first, second) => getCellOffset(first) - getCellOffset(second))
+    .map(getTextContent);
 }

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { addToDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useServices } from '@/services/ServicesContext';
 
 import { Chip, ChipGroup } from '../Chip';
+import { DateTimePicker } from './DateTimePicker';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { type FormField, getFieldIssue } from './formField';
@@ -23,7 +23,6 @@ interface Props {
 /** A date chosen from preset chips, or from the picker behind the last chip. */
 export function DateChipsField({ field, label, presets, ...dateLimits }: Props) {
   const { t } = useTranslation();
-  const { DateTimePicker } = useServices();
   const { formatDate } = useFormatters();
   const { isOpen, togglePicker, closePicker } = usePickerToggle();
   const selectedDate = field.state.value;
@@ -58,7 +57,7 @@ export function DateChipsField({ field, label, presets, ...dateLimits }: Props) 
         <DateTimePicker
           {...dateLimits}
           mode="date"
-          accessibilityLabel={t('form.picker', { label })}
+          label={label}
           value={selectedDate}
           onChange={field.handleChange}
           onClose={closePicker}

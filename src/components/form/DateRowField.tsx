@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
-import { useServices } from '@/services/ServicesContext';
 import { iconSize } from '@/theme/tokens';
 
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
+import { DateTimePicker } from './DateTimePicker';
 import { FieldError } from './FieldError';
 import { FieldRow } from './FieldRow';
 import { type FormField, getFieldIssue } from './formField';
@@ -29,7 +29,6 @@ export function DateRowField({
   ...dateLimits
 }: Props) {
   const { t } = useTranslation();
-  const { DateTimePicker } = useServices();
   const { formatRelativeDate } = useFormatters();
   const { isOpen, togglePicker, closePicker } = usePickerToggle();
   const date = field.state.value;
@@ -65,7 +64,7 @@ export function DateRowField({
         <DateTimePicker
           {...dateLimits}
           mode="date"
-          accessibilityLabel={t('form.picker', { label })}
+          label={label}
           value={date}
           onChange={field.handleChange}
           onClose={closePicker}

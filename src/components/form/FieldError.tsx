@@ -10,7 +10,7 @@ import { iconSize, spacing } from '@/theme/tokens';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import type { FieldIssue } from './formField';
-import { FieldErrorViewsContext } from './useScrollToError';
+import { FormScrollContext } from './useFormScroll';
 
 function isValidationKey(message: string): message is keyof typeof validation {
   return message in validation;
@@ -20,7 +20,7 @@ function FieldErrorMessage({ issue: { message, maximum, params } }: { issue: Fie
   const { t } = useTranslation();
   const colors = useColors();
   const { formatDate, formatMoney, formatNumber } = useFormatters();
-  const errorViews = useContext(FieldErrorViewsContext);
+  const errorViews = useContext(FormScrollContext)?.errorViews;
   const viewRef = useRef<View>(null);
 
   const text = t(`validation.${isValidationKey(message) ? message : 'invalid'}`, {

@@ -32,6 +32,7 @@ export function FieldRow({
     <ListRow
       title={label}
       titleColor={titleColor}
+      isTitleShort={value !== undefined}
       aria-label={valueText && t('form.labelWithValue', { label, value: valueText })}
       leading={<Icon name={icon} size={iconSize.row} color={colors[titleColor]} />}
       trailing={

@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatters } from '@/hooks/useFormatters';
-import { useServices } from '@/services/ServicesContext';
 
+import { DateTimePicker } from './DateTimePicker';
 import { FieldRow } from './FieldRow';
 import { usePickerToggle } from './usePickerToggle';
 
@@ -13,8 +11,6 @@ interface Props {
 }
 
 export function TimeRow({ label, time, onChange }: Props) {
-  const { t } = useTranslation();
-  const { DateTimePicker } = useServices();
   const { formatTime } = useFormatters();
   const { isOpen, togglePicker, closePicker } = usePickerToggle();
 
@@ -30,7 +26,7 @@ export function TimeRow({ label, time, onChange }: Props) {
       {isOpen && (
         <DateTimePicker
           mode="time"
-          accessibilityLabel={t('form.picker', { label })}
+          label={label}
           value={time}
           onChange={onChange}
           onClose={closePicker}

@@ -1,6 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +9,7 @@ import { createThemedStyles } from '@/theme/ThemeContext';
 import { inset, minHeight, spacing } from '@/theme/tokens';
 
 import { Button } from '../Button';
-import { FieldErrorViewsContext, useScrollToError } from '../form/useScrollToError';
+import { FormScrollContext, useFormScroll } from '../form/useFormScroll';
 import { TextButton } from '../TextButton';
 import { contentStyles } from './contentStyles';
 import { SaveErrorNotice } from './SaveErrorNotice';
@@ -24,7 +24,15 @@ export function EditorScreen({ onSubmit, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const closeScreen = useCloseScreen();
-  const { scrollViewRef, contentRef, errorViews, scrollToError } = useScrollToError();
+  const { scrollViewRef, contentRef, formScroll, scrollToError } = useFormScroll();
+
+  // An animated ref returns a value, which this scroll view's ref type does not allow.
+  const setScrollView = useCallback(
+    (scrollView: ScrollView | null) => {
+      scrollViewRef(scrollView);
+    },
+    [scrollViewRef],
+  );
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -39,15 +47,15 @@ export function EditorScreen({ onSubmit, children }: Props) {
       </View>
       <SaveErrorNotice />
       <KeyboardAwareScrollView
-        ref={scrollViewRef}
+        ref={setScrollView}
         bottomOffset={minHeight.fieldRow}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={contentStyles.page}>
-          <FieldErrorViewsContext value={errorViews}>
+          <FormScrollContext value={formScroll}>
             <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
-          </FieldErrorViewsContext>
+          </FormScrollContext>
         </View>
       </KeyboardAwareScrollView>
     </View>

@@ -61,5 +61,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accent,
   },
   errorBar: { backgroundColor: colors.dangerFill },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  message: { flex: 1, marginVertical: spacing.lg },
 }));

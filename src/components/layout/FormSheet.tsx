@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { spacing } from '@/theme/tokens';
 
-import { FieldErrorViewsContext, useScrollToError } from '../form/useScrollToError';
+import { FormScrollContext, useFormScroll } from '../form/useFormScroll';
 import type { IconName } from '../Icon';
 import { contentStyles } from './contentStyles';
 import { Sheet, type SheetProps } from './Sheet';
@@ -27,7 +27,7 @@ export function FormSheet({
 }: Props) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { scrollViewRef, contentRef, errorViews, scrollToError } = useScrollToError();
+  const { scrollViewRef, contentRef, formScroll, scrollToError } = useFormScroll();
 
   const handleDelete = () => {
     closeScreen();
@@ -53,7 +53,7 @@ export function FormSheet({
         style={styles.scrollView}
       >
         <View ref={contentRef} collapsable={false} style={[contentStyles.sheet, styles.fields]}>
-          <FieldErrorViewsContext value={errorViews}>{children}</FieldErrorViewsContext>
+          <FormScrollContext value={formScroll}>{children}</FormScrollContext>
         </View>
       </ScrollView>
     </Sheet>

@@ -12,6 +12,8 @@ import { Touchable } from '../Touchable';
 export interface ListRowProps extends AccessibilityProps {
   title: ReactNode;
   titleColor?: ColorRole;
+  /** Reserves only the title's own width, which leaves more for `trailing`. */
+  isTitleShort?: boolean;
   subtitle?: ReactNode;
   dragHandle?: ReactNode;
   leading?: ReactNode;
@@ -28,6 +30,7 @@ export interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   titleColor,
+  isTitleShort,
   subtitle,
   dragHandle,
   leading,
@@ -45,7 +48,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.titles}>
+        <View style={isTitleShort ? styles.shortTitle : styles.titles}>
           <Text variant="row" color={titleColor}>
             {title}
           </Text>
@@ -96,8 +99,10 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexBasis: '45%' },
+  titles: { flexGrow: 1, flexBasis: '42%' },
+  shortTitle: { flexGrow: 1, flexShrink: 1 },
   // The negative margin aligns the icon in a 44 pt target with the row's edge.
   control: { justifyContent: 'center', marginLeft: spacing.xs, marginRight: -spacing.md },
 }));

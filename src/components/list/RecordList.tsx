@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Identified } from '@/domain/records';
 
 import { contentStyles } from '../layout/contentStyles';
+import { ListCell } from './ListCell';
 
 // When enabled, FlashList scrolls to follow a row that a new sort order moves.
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
@@ -34,6 +35,7 @@ export function RecordList<Item extends Identified>({
     <View style={layout === 'sheet' ? styles.sheetContainer : styles.container}>
       <FlashList
         ref={listRef}
+        CellRendererComponent={ListCell}
         keyExtractor={getItemKey}
         maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
         keyboardShouldPersistTaps="handled"

@@ -12,6 +12,7 @@ import type { ColorRole } from '@/theme/colors';
 import { useColors } from '@/theme/ThemeContext';
 import { iconSize, spacing } from '@/theme/tokens';
 
+import { Checkbox, type CheckboxProps } from '../Checkbox';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -38,8 +39,9 @@ function SwipePanel({ label, icon, fill, color }: SwipePanelProps) {
   );
 }
 
-interface Props extends ListRowProps {
+interface Props extends Omit<ListRowProps, 'control'> {
   recordId: string;
+  checkbox?: CheckboxProps;
   /** Runs on a swipe to the right. */
   swipeAction: { label: string; icon: IconName; onCommit: () => void };
   /** Runs on a swipe to the left. */
@@ -48,7 +50,14 @@ interface Props extends ListRowProps {
 }
 
 /** A card row with two swipes, each of which is also an accessibility action. */
-export function SwipeRow({ recordId, swipeAction, onDelete, onPress, ...rowProps }: Props) {
+export function SwipeRow({
+  recordId,
+  checkbox,
+  swipeAction,
+  onDelete,
+  onPress,
+  ...rowProps
+}: Props) {
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useRecyclingState(false, [recordId]);
@@ -69,8 +78,8 @@ export function SwipeRow({ recordId, swipeAction, onDelete, onPress, ...rowProps
   };
 
   // Releasing a swipe can also fire a press.
-  const handlePress = () => {
-    if (!isSwiping) onPress();
+  const ignoreWhileSwiping = (handlePress: () => void) => () => {
+    if (!isSwiping) handlePress();
   };
 
   return (
@@ -100,18 +109,19 @@ export function SwipeRow({ recordId, swipeAction, onDelete, onPress, ...rowProps
         />
       )}
     >
-      <View collapsable={false} style={isSwiping && styles.swipingRow}>
-        <ListRow
-          {...rowProps}
-          variant="card"
-          onPress={handlePress}
-          accessibilityActions={[
-            { name: 'commit', label: swipeAction.label },
-            { name: 'delete', label: t('common.delete') },
-          ]}
-          onAccessibilityAction={handleAccessibilityAction}
-        />
-      </View>
+      <ListRow
+        {...rowProps}
+        variant="card"
+        onPress={ignoreWhileSwiping(onPress)}
+        control={
+          checkbox && <Checkbox {...checkbox} onPress={ignoreWhileSwiping(checkbox.onPress)} />
+        }
+        accessibilityActions={[
+          { name: 'commit', label: swipeAction.label },
+          { name: 'delete', label: t('common.delete') },
+        ]}
+        onAccessibilityAction={handleAccessibilityAction}
+      />
     </Swipeable>
   );
 }
@@ -123,5 +133,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
-  swipingRow: { pointerEvents: 'box-only' },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Checkbox } from '@/components/Checkbox';
 import { IconTile } from '@/components/IconTile';
 import { SwipeRow } from '@/components/list/SwipeRow';
 import type { Must } from '@/domain/schemas/must';
@@ -43,13 +42,11 @@ export const MustRow = memo(function MustRow({ must }: { must: Must }) {
         rating !== null && t('musts.rating.stars', { count: rating }),
       ])}
       leading={<IconTile {...MUST_TYPE_APPEARANCES[type]} size={44} />}
-      control={
-        <Checkbox
-          isChecked={isDone}
-          accessibilityLabel={t('common.markRecordDone', { name: title })}
-          onPress={() => toggleStatus(must)}
-        />
-      }
+      checkbox={{
+        isChecked: isDone,
+        accessibilityLabel: t('common.markRecordDone', { name: title }),
+        onPress: () => toggleStatus(must),
+      }}
       swipeAction={{
         label: t(isDone ? 'musts.statuses.todo' : 'musts.statuses.done'),
         icon: isDone ? 'undo-variant' : 'check',

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Checkbox } from '@/components/Checkbox';
 import { Emphasis } from '@/components/Emphasis';
 import { SwipeRow } from '@/components/list/SwipeRow';
 import type { Reminder } from '@/domain/schemas/reminder';
@@ -41,13 +40,11 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
       }
       // The key stops a recycled row from animating from another reminder's progress.
       leading={<ProgressRing key={reminderId} reminder={reminder} size={42} />}
-      control={
-        <Checkbox
-          isChecked={isJustCompleted}
-          accessibilityLabel={t('common.markRecordDone', { name: title })}
-          onPress={isJustCompleted ? () => runSaveAction(undoChange) : openCompletionSheet}
-        />
-      }
+      checkbox={{
+        isChecked: isJustCompleted,
+        accessibilityLabel: t('common.markRecordDone', { name: title }),
+        onPress: isJustCompleted ? () => runSaveAction(undoChange) : openCompletionSheet,
+      }}
       swipeAction={{ label: t('common.done'), icon: 'check', onCommit: openCompletionSheet }}
       onDelete={() => confirmDeletion(reminder)}
       onPress={() => navigation.navigate('ReminderDetail', { reminderId })}

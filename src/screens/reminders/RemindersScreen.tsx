@@ -10,6 +10,7 @@ import { type CardSection, SectionCardList } from '@/components/list/SectionCard
 import { groupReminders } from '@/domain/reminderList';
 import type { Category } from '@/domain/schemas/category';
 import type { Reminder } from '@/domain/schemas/reminder';
+import type { SortOrders } from '@/domain/schemas/settings';
 import { useAppState, useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecord } from '@/hooks/useRecord';
@@ -19,17 +20,20 @@ import { ReminderRow } from './ReminderRow';
 import { RemindersEmptyState } from './RemindersEmptyState';
 import { useDueCounts } from './useDueCounts';
 import { getCategoryAppearance } from '../categories/categoryAppearance';
+import { PermissionBanner } from '../settings/PermissionBanner';
 
 function renderReminderRow(reminder: Reminder) {
   return <ReminderRow reminder={reminder} />;
 }
 
-function useReminderSections(filterCategory: Category | undefined): CardSection<Reminder>[] {
+function useReminderSections(
+  filterCategory: Category | undefined,
+  sortOrder: SortOrders['reminders'],
+): CardSection<Reminder>[] {
   const { t } = useTranslation();
   const { compareText } = useFormatters();
   const reminders = useData('reminders');
   const categories = useData('categories');
-  const sortOrder = useData('settings').sortOrders.reminders;
 
   return useMemo(
     () =>
@@ -68,7 +72,8 @@ export function RemindersScreen() {
   const navigation = useNavigation();
   const [filterCategoryId, setFilterCategoryId] = useState<string | null>(null);
   const filterCategory = useRecord('categories', filterCategoryId);
-  const sections = useReminderSections(filterCategory);
+  const sortOrder = useData('settings').sortOrders.reminders;
+  const sections = useReminderSections(filterCategory, sortOrder);
   const isEmpty = useAppState((state) => state.data.reminders.length === 0);
 
   const addAction: ButtonProps = {
@@ -86,7 +91,8 @@ export function RemindersScreen() {
       <SectionCardList
         sections={sections}
         renderRow={renderReminderRow}
-        scrollResetKey={filterCategory?.id}
+        scrollResetKey={[filterCategory?.id, sortOrder].join()}
+        ListHeaderComponent={PermissionBanner}
         ListEmptyComponent={
           filterCategory && !isEmpty ? (
             <EmptyState
