@@ -21,6 +21,11 @@
       nav {
         display: none;
       }
+      /* A covered native screen keeps its layout. Without one, a list measures its rows as 0. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* Native text inputs have no focus ring, and a multiline one grows with its content. */
       input,
       textarea {

@@ -38,7 +38,10 @@ export function createPreviewStorage(
   const storage = selectStorage(fixtureName, failureMode);
   const createFixture = FIXTURES[fixtureName ?? ''];
   if (createFixture && readRawValues(storage).size === 0) {
+    const start = performance.now();
     saveAllData(storage, createFixture(toIsoDate(new Date())));
+    // The screen benchmark subtracts this from the launch time.
+    performance.measure('fixture', { start });
   }
   if (failureMode === 'corrupt') storage.set('reminders', '[{"title":"Clean gutt');
   if (failureMode === 'failing' && storage instanceof FakeStorage) storage.remainingWriteCount = 0;

@@ -1,10 +1,16 @@
 import { type ActionContext, createActionContext, type StoreServices } from './actionContext';
 import { createStateStore, type StateStore } from './appState';
 import { createCategoryActions } from './categoryActions';
+import { createDataActions } from './dataActions';
 import { createFeedbackActions } from './feedbackActions';
+import { createIouActions } from './iouActions';
+import { createMustActions } from './mustActions';
+import { createNotificationActions } from './notificationActions';
 import { createPersonActions } from './personActions';
 import { createReminderActions } from './reminderActions';
+import { createRotationActions } from './rotationActions';
 import { createSettingsActions } from './settingsActions';
+import { createShoutActions } from './shoutActions';
 
 function createActions(context: ActionContext) {
   return {
@@ -12,6 +18,12 @@ function createActions(context: ActionContext) {
     ...createFeedbackActions(context),
     ...createPersonActions(context),
     ...createReminderActions(context),
+    ...createShoutActions(context),
+    ...createRotationActions(context),
+    ...createIouActions(context),
+    ...createMustActions(context),
+    ...createDataActions(context),
+    ...createNotificationActions(context),
     ...createSettingsActions(context),
   };
 }

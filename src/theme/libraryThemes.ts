@@ -1,19 +1,20 @@
-import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as navigationTheme, type Theme } from '@react-navigation/native';
+import { configureFonts, DefaultTheme as paperTheme, type MD3Theme } from 'react-native-paper';
 
 import { type Colors, darkColors } from './colors';
 import { fontFamily } from './typography';
 
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles the whole library.
 export function createPaperTheme(colors: Colors): MD3Theme {
-  const baseTheme = colors === darkColors ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...paperTheme,
+    dark: colors === darkColors,
     // Each weight is a separate font family. Android replaces it if fontWeight is not normal.
     fonts: configureFonts({
       config: { fontFamily: fontFamily.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...paperTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       secondaryContainer: colors.surface,
@@ -31,7 +32,7 @@ export function createPaperTheme(colors: Colors): MD3Theme {
 
 export function createNavigationTheme(colors: Colors): Theme {
   return {
-    ...DefaultTheme,
+    ...navigationTheme,
     dark: colors === darkColors,
     colors: {
       primary: colors.accent,
