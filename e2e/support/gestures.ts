@@ -5,6 +5,8 @@ const STEP_DURATION_MS = 25;
 export async function startDrag(locator, offsetX, offsetY) {
   const page = locator.page();
   await locator.hover();
+  // A reorderable list accepts a drag only after it has measured its rows.
+  await page.waitForTimeout(500);
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.down();
   // A drag handle cancels if the pointer moves before it activates.

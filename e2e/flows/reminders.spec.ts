@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+
+import { dragElement } from '../support/gestures';
+import { enterText, getControl, openPreview, pressButton, test } from '../support/preview';
+
+test('a completed reminder and its note persist across a reload', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, 'Add reminder');
+  await enterText(page, 'Title', 'Clean gutters');
+  await pressButton(page, 'Save');
+  await getControl(page, 'checkbox', 'Mark Clean gutters done').click();
+  await enterText(page, 'Note', 'front only');
+  await pressButton(page, 'Mark done');
+  await getControl(page, 'button', 'Undo').waitFor();
+
+  await page.reload();
+  await pressButton(page, /^Clean gutters in 365 days/);
+
+  await expect(page.getByText('front only')).toBeVisible();
+});
+
+test.describe('swiping a row', () => {
+  test.beforeEach(({ page }) => openPreview(page, { fixture: 'sample' }));
+
+  test('right completes it through the Completion sheet', async ({ page }) => {
+    await dragElement(getControl(page, 'button', /^Clean gutters/), 120, 0);
+    await pressButton(page, 'Mark done');
+
+    await expect(getControl(page, 'button', /^Clean gutters in 365 days/)).toBeVisible();
+  });
+
+  test('left deletes it after confirmation', async ({ page }) => {
+    await dragElement(getControl(page, 'checkbox', 'Mark Clean gutters done'), -120, 0);
+    await pressButton(page, 'Delete');
+
+    await expect(getControl(page, 'heading', 'Reminders')).toBeVisible();
+    await expect(getControl(page, 'button', /^Clean gutters/)).toBeHidden();
+  });
+
+  test('less than the commit distance opens nothing', async ({ page }) => {
+    await dragElement(getControl(page, 'button', /^Clean gutters/), 40, 0);
+    await pressButton(page, 'Settings');
+
+    await expect(getControl(page, 'heading', 'Settings')).toBeVisible();
+  });
+
+  test('leaves it pressable after the sheet is closed', async ({ page }) => {
+    await dragElement(getControl(page, 'button', /^Clean gutters/), 120, 0);
+    await pressButton(page, 'Close');
+    await pressButton(page, /^Clean gutters 3 days overdue/);
+
+    await expect(getControl(page, 'heading', 'History')).toBeVisible();
+  });
+});
