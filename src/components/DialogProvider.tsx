@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { type DialogAction, DialogContext, type DialogOptions } from '@/hooks/useDialog';
@@ -13,6 +13,8 @@ import { Text } from './Text';
 export function DialogProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On iOS, Paper would resolve a percentage against the dialog's own height.
+  const maxHeight = useWindowDimensions().height * 0.8;
   // The options outlive isVisible, so the text remains during the fade-out.
   const [options, setOptions] = useState<DialogOptions>({ title: '', message: '' });
   const [isVisible, setIsVisible] = useState(false);
@@ -38,7 +40,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
       <View aria-hidden={isVisible} collapsable={false} style={styles.app}>
         {children}
       </View>
-      <Dialog visible={isVisible} onDismiss={closeDialog} style={styles.dialog}>
+      <Dialog visible={isVisible} onDismiss={closeDialog} style={[styles.dialog, { maxHeight }]}>
         <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}
@@ -70,7 +72,6 @@ export function DialogProvider({ children }: PropsWithChildren) {
 const useStyles = createThemedStyles((colors) => ({
   app: { flex: 1 },
   dialog: {
-    maxHeight: '90%',
     marginHorizontal: inset.page,
     borderRadius: radius.sheet,
     borderWidth: 1,

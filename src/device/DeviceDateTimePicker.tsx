@@ -2,7 +2,6 @@ import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { endOfDay } from 'date-fns/endOfDay';
-import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -10,18 +9,14 @@ import { getLaterDate, toIsoDate, toLocalInstant } from '@/domain/dates';
 import type { DateTimePickerProps } from '@/services/services';
 import { useColors } from '@/theme/ThemeContext';
 
-/** A date without a daylight saving transition, on which every time of day exists. */
-const TIME_REFERENCE_DATE = '2025-01-15';
-
+/** A time of day is exchanged in UTC, where no offset change or daylight saving can shift it. */
 function convertToInstant({ mode, value }: DateTimePickerProps): Date {
   if (value === null) return new Date();
-  return mode === 'date'
-    ? toLocalInstant(value, '12:00')
-    : toLocalInstant(TIME_REFERENCE_DATE, value);
+  return mode === 'date' ? toLocalInstant(value, '12:00') : new Date(`2000-01-01T${value}:00Z`);
 }
 
 function reportChange({ mode, onChange }: DateTimePickerProps, instant: Date): void {
-  onChange(mode === 'date' ? toIsoDate(instant) : lightFormat(instant, 'HH:mm'));
+  onChange(mode === 'date' ? toIsoDate(instant) : instant.toISOString().slice(11, 16));
 }
 
 function getNativeProps(props: DateTimePickerProps) {
@@ -29,6 +24,7 @@ function getNativeProps(props: DateTimePickerProps) {
   return {
     mode,
     value: convertToInstant(props),
+    timeZoneName: mode === 'time' ? 'UTC' : undefined,
     minimumDate: minimumDate === undefined ? undefined : toLocalInstant(minimumDate),
     // The picker throws if minimumDate exceeds maximumDate.
     maximumDate:

@@ -36,10 +36,16 @@ it('reports the local calendar date', () => {
   expect(onChange).toHaveBeenCalledWith('2027-05-01');
 });
 
-it('reports the local time as HH:MM', () => {
+it('shows a time in UTC', () => {
+  const { nativeProps } = renderPicker({ mode: 'time', value: '09:00' });
+
+  expect(nativeProps).toMatchObject({ timeZoneName: 'UTC', value: new Date('2000-01-01T09:00Z') });
+});
+
+it('reports a time as HH:MM', () => {
   const { nativeProps, onChange } = renderPicker({ mode: 'time', value: '09:00' });
 
-  nativeProps.onValueChange({}, new Date('2027-05-01T07:05'));
+  nativeProps.onValueChange({}, new Date('2000-01-01T07:05Z'));
 
   expect(onChange).toHaveBeenCalledWith('07:05');
 });

@@ -1,5 +1,10 @@
-import type { ReactNode } from 'react';
-import { type TextInputProps, View } from 'react-native';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
+import {
+  Keyboard,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';
@@ -9,6 +14,7 @@ import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { type FormField, getFieldIssue } from './formField';
 import { TextInput } from './TextInput';
+import { FormScrollContext } from './useFormScroll';
 
 function CharacterCount({ text, limit }: { text: string; limit: number }) {
   // The schemas trim the text and count code points.
@@ -35,6 +41,16 @@ export function TextField({ field, label, characterLimit, trailing, style, ...in
   const styles = useStyles();
   const issue = getFieldIssue(field);
   const text = field.state.value;
+  const formScroll = useContext(FormScrollContext);
+  const inputRef = useRef<NativeTextInput>(null);
+
+  // The sheet shrinks when the keyboard opens, which can hide the focused input.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (inputRef.current?.isFocused()) formScroll?.scrollToView(inputRef.current);
+    });
+    return () => subscription.remove();
+  }, [formScroll]);
 
   return (
     <View>
@@ -47,6 +63,7 @@ export function TextField({ field, label, characterLimit, trailing, style, ...in
       <View style={[styles.box, issue && styles.invalidBox]}>
         <TextInput
           {...inputProps}
+          ref={inputRef}
           aria-label={label}
           value={text}
           onChangeText={field.handleChange}

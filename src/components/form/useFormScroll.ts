@@ -3,12 +3,12 @@ import type { ScrollView, View } from 'react-native';
 import { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 
 /** Space kept above a revealed view, so that the field it belongs to is also visible. */
-const SCROLL_MARGIN = 120;
+const SCROLL_MARGIN = 96;
 
 interface FormScroll {
   /** The views of the field errors that are mounted in the form. */
   errorViews: Set<View>;
-  scrollToView: (view: View) => void;
+  scrollToView: (view: Pick<View, 'measureLayout'>) => void;
 }
 
 export const FormScrollContext = createContext<FormScroll | null>(null);

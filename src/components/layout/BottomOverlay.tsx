@@ -1,9 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { inset, spacing } from '@/theme/tokens';
 
 import { FeedbackBar } from './FeedbackBar';
+import { TapThroughGuard } from './TapThroughGuard';
 
 /** Positions the feedback bar at the bottom of its parent, with `children` above it. */
 export function BottomOverlay({
@@ -11,10 +12,10 @@ export function BottomOverlay({
   children,
 }: PropsWithChildren<{ bottomInset?: number }>) {
   return (
-    <View style={[styles.overlay, { bottom: inset.card + bottomInset }]}>
+    <TapThroughGuard style={[styles.overlay, { bottom: inset.card + bottomInset }]}>
       {children}
       <FeedbackBar />
-    </View>
+    </TapThroughGuard>
   );
 }
 

@@ -12,6 +12,7 @@ import { TextButton } from '../TextButton';
 import { ActionButtons, type ActionButtonsProps } from './ActionButtons';
 import { BottomOverlay } from './BottomOverlay';
 import { contentStyles } from './contentStyles';
+import { TapThroughGuard } from './TapThroughGuard';
 
 interface Props extends PropsWithChildren, ActionButtonsProps {
   /** Adds Edit and Delete for the record that the page shows. */
@@ -55,9 +56,9 @@ export function PageScreen({ record, primaryAction, secondaryAction, children }:
         <BottomOverlay bottomInset={hasFooter ? 0 : insets.bottom} />
       </View>
       {hasFooter && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+        <TapThroughGuard style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
           <ActionButtons primaryAction={primaryAction} secondaryAction={secondaryAction} />
-        </View>
+        </TapThroughGuard>
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,8 +27,13 @@ export function Sheet({ title, subtitle, primaryAction, secondaryAction, childre
   const closeScreen = useCloseScreen();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   // Both platforms move the sheet above the keyboard, so it must fit the remaining height.
-  const maxHeight = useWindowDimensions().height - insets.top - keyboardHeight - spacing.xl;
-  const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom;
+  const maxHeight =
+    useWindowDimensions().height -
+    insets.top -
+    Math.max(keyboardHeight, insets.bottom) -
+    spacing.xl;
+  // An iOS sheet adds its own bottom inset. Android moves this one behind the open keyboard.
+  const bottomInset = Platform.OS === 'ios' ? 0 : insets.bottom;
 
   return (
     <View
