@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { AppData, Changes } from './appData';
 import { getLaterDate } from './dates';
-import { getRecord, removeRecord, replaceRecord } from './records';
+import { getRecord, groupRecords, removeRecord, replaceRecord } from './records';
 import { calculateNextDue } from './reminders';
 import { createPastDateSchema } from './schemas/fields';
 import { type Completion, completionNoteSchema, type Reminder } from './schemas/reminder';
@@ -23,6 +23,15 @@ export function getCompletionHistory(
     completions.filter((completion) => completion.reminderId === reminderId),
     (completion) => completion.doneOn,
   );
+}
+
+/** Sets `lastDoneAt` of each reminder that has completions to the date of the latest one. */
+export function deriveLastDoneDates({ reminders, completions }: AppData): Reminder[] {
+  const completionsByReminderId = groupRecords(completions, (completion) => completion.reminderId);
+  return reminders.map((reminder) => {
+    const dates = completionsByReminderId.get(reminder.id)?.map((completion) => completion.doneOn);
+    return dates ? { ...reminder, lastDoneAt: dates.reduce(getLaterDate) } : reminder;
+  });
 }
 
 function resetReminder(reminder: Reminder, doneOn: string): Reminder {

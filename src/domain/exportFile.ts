@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type AppData, appDataSchema, FORMAT_VERSION } from './appData';
+import { deriveLastDoneDates } from './completions';
 import { toIsoDate } from './dates';
 import { addRecordName, convertSchemaError, type ExportFileError } from './exportErrors';
 import { findIntegrityError } from './integrity';
@@ -90,7 +91,9 @@ function parseFileObject(file: unknown): ParseResult {
   if (error) return createFailure(convertSchemaError(file, error));
   const integrityError = findIntegrityError(data);
   if (integrityError) return createFailure(addRecordName(data, integrityError));
-  return { success: true, data, exportedAt: header.exportedAt };
+  // A file can omit lastDoneAt, or contradict its own completions.
+  const reminders = deriveLastDoneDates(data);
+  return { success: true, data: { ...data, reminders }, exportedAt: header.exportedAt };
 }
 
 /** Validates a whole export file and returns its data or its first error. Never throws. */

@@ -1,11 +1,11 @@
 import { type AppData, COLLECTION_NAMES, type CollectionName } from './appData';
-import { sumAmounts } from './money';
 import { groupRecords, type Identified } from './records';
+import { findRepaymentError, type RepaymentError } from './repayments';
 import { OWNER_ID } from './schemas/person';
 
 /** A rule between records that the record at `index` of `collection` violates. */
 export interface IntegrityError {
-  code: 'duplicateId' | 'missingReference' | 'repaymentOnItem' | 'repaymentsTooLarge';
+  code: 'duplicateId' | 'missingReference' | RepaymentError['code'];
   collection: CollectionName;
   index: number;
   field: string;
@@ -65,14 +65,8 @@ function findMissingReference(data: AppData): IntegrityError | null {
 function findInvalidRepayments(data: AppData): IntegrityError | null {
   const repaymentsByIouId = groupRecords(data.repayments, (repayment) => repayment.iouId);
   for (const [index, iou] of data.ious.entries()) {
-    const repayments = repaymentsByIouId.get(iou.id);
-    if (!repayments) continue;
-    if (iou.kind === 'item') {
-      return { code: 'repaymentOnItem', collection: 'ious', index, field: 'kind' };
-    }
-    if (sumAmounts(repayments.map((repayment) => repayment.amount)) >= iou.amount) {
-      return { code: 'repaymentsTooLarge', collection: 'ious', index, field: 'amount' };
-    }
+    const error = findRepaymentError(iou, repaymentsByIouId.get(iou.id) ?? []);
+    if (error) return { ...error, collection: 'ious', index };
   }
   return null;
 }

@@ -2,7 +2,8 @@ import type { AppData, Changes } from './appData';
 import { getLaterDate } from './dates';
 import { getMinimumSettledDate } from './iouDates';
 import type { IouInput } from './iouInput';
-import { getRecord, groupRecords, removeRecord, replaceRecord } from './records';
+import { findRecord, getRecord, groupRecords, removeRecord, replaceRecord } from './records';
+import { findRepaymentError, getRepayments } from './repayments';
 import type { Iou } from './schemas/iou';
 
 /** The editor hides the notification switch without a due date, so its value is then ignored. */
@@ -15,8 +16,21 @@ export function addIou(data: AppData, input: IouInput, id: string): Changes {
   return { ious: [...data.ious, iou] };
 }
 
+/** Returns the first field of `editedIou` that conflicts with the people or with its repayments. */
+function findConflictingField(data: AppData, savedIou: Iou, editedIou: Iou): keyof Iou | null {
+  const repayments = getRepayments(data.repayments, savedIou.id);
+  const repaymentError = findRepaymentError(editedIou, repayments);
+  if (repaymentError) return repaymentError.field;
+  if (repayments.length > 0 && editedIou.currency !== savedIou.currency) return 'currency';
+  const hasRemovedPerson = !findRecord(data.people, editedIou.personId);
+  return editedIou.status === 'open' && hasRemovedPerson ? 'personId' : null;
+}
+
 export function updateIou(data: AppData, iouId: string, input: IouInput): Changes {
-  const iou = { ...getRecord(data.ious, iouId), ...normalizeInput(input) };
+  const savedIou = getRecord(data.ious, iouId);
+  const iou = { ...savedIou, ...normalizeInput(input) };
+  const field = findConflictingField(data, savedIou, iou);
+  if (field) throw new Error(`Cannot save a conflicting value: iouId=${iouId}, field=${field}`);
   return { ious: replaceRecord(data.ious, iou) };
 }
 

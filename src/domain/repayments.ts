@@ -1,9 +1,15 @@
 import type { AppData, Changes } from './appData';
 import { type Money, subtractAmount, sumAmounts } from './money';
 import { getRecord, removeRecord, replaceRecord } from './records';
-import type { MoneyIou, Repayment } from './schemas/iou';
+import type { Iou, MoneyIou, Repayment } from './schemas/iou';
 
 export type RepaymentInput = Pick<Repayment, 'amount' | 'date' | 'note'>;
+
+export interface RepaymentError {
+  code: 'repaymentOnItem' | 'repaymentsTooLarge' | 'repaymentBeforeIou';
+  /** The field of the IOU that conflicts with its repayments. */
+  field: keyof Iou;
+}
 
 export function getRepayments(repayments: readonly Repayment[], iouId: string): Repayment[] {
   return repayments.filter((repayment) => repayment.iouId === iouId);
@@ -17,6 +23,22 @@ export function calculateRemainder(iou: MoneyIou, repaidAmount: number): Money {
   return { amount: subtractAmount(iou.amount, repaidAmount), currency: iou.currency };
 }
 
+/** Returns the first conflict between `iou` and its `repayments`. */
+export function findRepaymentError(
+  iou: Iou,
+  repayments: readonly Repayment[],
+): RepaymentError | null {
+  if (repayments.length === 0) return null;
+  if (iou.kind === 'item') return { code: 'repaymentOnItem', field: 'kind' };
+  if (sumRepayments(repayments) >= iou.amount) {
+    return { code: 'repaymentsTooLarge', field: 'amount' };
+  }
+  if (repayments.some((repayment) => repayment.date < iou.date)) {
+    return { code: 'repaymentBeforeIou', field: 'date' };
+  }
+  return null;
+}
+
 export function joinNotes(iouNote: string, repaymentNote: string): string {
   return [iouNote, repaymentNote].filter(Boolean).join('\n');
 }
@@ -28,6 +50,9 @@ export function joinNotes(iouNote: string, repaymentNote: string): string {
 function applyRepayment(data: AppData, repayments: Repayment[], repayment: Repayment): Changes {
   const iou = getRecord(data.ious, repayment.iouId);
   if (iou.kind !== 'money') throw new Error(`Cannot repay an item IOU: iouId=${iou.id}`);
+  if (repayment.date < iou.date) {
+    throw new Error(`Cannot repay before the IOU: date=${repayment.date}, iou.date=${iou.date}`);
+  }
 
   const repaidAmount = sumRepayments(getRepayments(repayments, iou.id));
   if (repaidAmount > iou.amount) {

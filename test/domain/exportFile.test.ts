@@ -8,7 +8,16 @@ import {
 
 import { generateData, LARGE_SCALE } from '../../dev/fixtures/generatedData';
 import { editExport, FORMAT_1_DATA, FORMAT_1_TEXT } from '../fixtures/exportFixture';
-import { createData, createSettings } from '../support/records';
+import {
+  createCompletion,
+  createData,
+  createMoneyIou,
+  createPeople,
+  createReminder,
+  createRepayment,
+  createSettings,
+  SETTLED,
+} from '../support/records';
 
 const NOW = new Date('2027-03-10T23:30');
 
@@ -172,5 +181,46 @@ describe('parseExportFile with an invalid file', () => {
     const text = editExport((file) => (file.shouts = [{}, null, 0]));
 
     expect(parseText(text).error).toMatchObject({ collection: 'shouts', index: 0, field: 'id' });
+  });
+});
+
+describe('parseExportFile with inconsistent dates', () => {
+  function parseData(data) {
+    return parseText(createExportFile(createData(data), NOW).text);
+  }
+
+  it.each([undefined, '2025-01-01', '2027-01-01'])(
+    'replaces a lastDoneAt of %p with the date of the latest completion',
+    (lastDoneAt) => {
+      const completions = ['2026-03-10', '2025-03-10'].map((doneOn) =>
+        createCompletion({ id: doneOn, doneOn }),
+      );
+
+      const { data } = parseData({ reminders: [createReminder({ lastDoneAt })], completions });
+
+      expect(data.reminders[0].lastDoneAt).toBe('2026-03-10');
+    },
+  );
+
+  it('keeps the lastDoneAt of a reminder without completions', () => {
+    const reminders = [createReminder({ lastDoneAt: '2026-03-10' })];
+
+    expect(parseData({ reminders }).data.reminders).toEqual(reminders);
+  });
+
+  it('rejects a repayment dated before its IOU', () => {
+    const { error } = parseData({
+      people: createPeople('A'),
+      ious: [createMoneyIou({ date: '2027-03-01' })],
+      repayments: [createRepayment({ date: '2027-02-28' })],
+    });
+
+    expect(error).toMatchObject({ code: 'repaymentBeforeIou', collection: 'ious', index: 0 });
+  });
+
+  it('rejects a settled date before the date of the IOU', () => {
+    const { error } = parseData({ ious: [createMoneyIou({ ...SETTLED, date: '2027-03-09' })] });
+
+    expect(error).toMatchObject({ code: 'invalidValue', field: 'settledAt' });
   });
 });

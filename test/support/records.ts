@@ -2,6 +2,9 @@ import { createEmptyData } from '@/domain/appData';
 
 const CREATED_AT = '2026-01-01T00:00:00.000Z';
 
+/** The fields of a settled IOU. */
+export const SETTLED = { status: 'settled', settledAt: '2027-03-08' };
+
 export function createData(overrides = {}) {
   return { ...createEmptyData(), ...overrides };
 }
@@ -123,6 +126,11 @@ export function createItemIou(overrides = {}) {
     currency: null,
     ...overrides,
   });
+}
+
+export function createIouInput(overrides = {}) {
+  const { id, status, settledAt, ...input } = createMoneyIou(overrides);
+  return input;
 }
 
 export function createRepayment(overrides = {}) {

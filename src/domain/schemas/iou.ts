@@ -43,6 +43,7 @@ const itemIouSchema = baseIouSchema.extend({
 export const iouSchema = z
   .discriminatedUnion('kind', [moneyIouSchema, itemIouSchema])
   .refine((iou) => iou.dueDate === null || iou.dueDate >= iou.date, { path: ['dueDate'] })
+  .refine((iou) => iou.settledAt === null || iou.settledAt >= iou.date, { path: ['settledAt'] })
   .refine((iou) => (iou.status === 'settled') === (iou.settledAt !== null), {
     path: ['settledAt'],
   });

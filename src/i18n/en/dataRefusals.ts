@@ -59,6 +59,10 @@ const causes = {
     title: 'An IOU doesn’t add up',
     message: '{{record}} is for an item, but it has payments.',
   },
+  repaymentBeforeIou: {
+    title: 'An IOU doesn’t add up',
+    message: '{{record}} has a payment dated before the IOU began.',
+  },
   repaymentsTooLarge: {
     title: 'An IOU doesn’t add up',
     message: '{{record}} has part payments that come to its whole amount or more.',
