@@ -1,5 +1,6 @@
 import type { AppData } from './appData';
 import { isIouOverdue } from './iouDates';
+import { type IouFilter, matchesIouFilter } from './iouFilter';
 import { type Money, sumByCurrency } from './money';
 import { groupRecords } from './records';
 import { calculateRemainder, sumRepayments } from './repayments';
@@ -7,8 +8,6 @@ import type { Iou, Repayment } from './schemas/iou';
 import type { Person } from './schemas/person';
 import type { SortOrders } from './schemas/settings';
 import { type Comparator, compareDates, sortNewestFirst, sortRecords } from './sorting';
-
-export type IouFilter = Pick<Iou, 'direction' | 'status'>;
 
 export interface IouEntry<T extends Iou = Iou> {
   id: string;
@@ -52,12 +51,12 @@ function sortByPerson(
 /** Returns the matching IOUs in `sortOrder`, then newest first, by settled date if there is one. */
 export function listIous(
   { ious, repayments, people }: Pick<AppData, 'ious' | 'repayments' | 'people'>,
-  { direction, status }: IouFilter,
+  filter: IouFilter,
   sortOrder: SortOrders['ious'],
   compareText: Comparator<string>,
 ): IouEntry[] {
   let sortedIous = sortNewestFirst(
-    ious.filter((iou) => iou.direction === direction && iou.status === status),
+    ious.filter((iou) => matchesIouFilter(iou, filter)),
     (iou) => iou.settledAt ?? iou.date,
   );
   if (sortOrder === 'dueDate') sortedIous = sortByDueDate(sortedIous);

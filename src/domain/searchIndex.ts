@@ -1,4 +1,5 @@
 import type { AppData } from './appData';
+import type { Money } from './money';
 import { groupRecords } from './records';
 import type { Iou } from './schemas/iou';
 import type { Must } from './schemas/must';
@@ -7,6 +8,8 @@ import type { Reminder } from './schemas/reminder';
 import type { Rotation } from './schemas/rotation';
 import type { ShoutGroup } from './schemas/shout';
 import { foldText } from './text';
+
+type MoneyFormatter = (money: Money) => string;
 
 interface SearchText {
   text: string;
@@ -39,6 +42,13 @@ function indexText(text: string): SearchText {
   return { text, foldedText: foldText(text) };
 }
 
+/** An amount matches as displayed ("$1,250.50") and as a plain number ("1250.50"). */
+function indexIouTitle(iou: Iou, formatMoney: MoneyFormatter): SearchText {
+  if (iou.kind === 'item') return indexText(iou.item);
+  const text = formatMoney(iou);
+  return { text, foldedText: `${iou.amount.toFixed(2)} ${foldText(text)}` };
+}
+
 /** Returns a function from a parent's id to the notes of its history entries. */
 function indexHistory<Entry extends { note: string }>(
   entries: readonly Entry[],
@@ -63,7 +73,7 @@ function indexNames(records: readonly { id: string; name: string }[]) {
 }
 
 /** Returns one entry for each record that a result can open, with all of its text folded. */
-export function buildSearchIndex(data: AppData): SearchEntry[] {
+export function buildSearchIndex(data: AppData, formatMoney: MoneyFormatter): SearchEntry[] {
   const getPersonNames = indexNames(data.people);
   const getCategoryNames = indexNames(data.categories);
   const getDate = (entry: { date: string }) => entry.date;
@@ -107,7 +117,7 @@ export function buildSearchIndex(data: AppData): SearchEntry[] {
     ...data.ious.map((record): SearchEntry => ({
       section: 'ious',
       record,
-      title: indexText(record.item ?? record.amount.toFixed(2)),
+      title: indexIouTitle(record, formatMoney),
       names: getPersonNames([record.personId]),
       notes: [indexText(record.note), ...getRepaymentNotes(record.id)],
     })),

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
@@ -46,18 +46,17 @@ export function useSaveForm<Values, Input>({
     navigation.goBack();
   }, [isClosing, navigation]);
 
+  const closeForm = useCallback(() => setIsClosing(true), []);
+
   const submitForm = async () => {
+    // Validating after a save would report the saved name as a duplicate.
+    if (isClosing) return;
     // handleSubmit stops at an existing error, which may be stale if the schema has changed.
     await form.validate('submit');
     await form.handleSubmit();
   };
 
-  return {
-    form,
-    isClosing,
-    submitForm,
-    closeForm: () => setIsClosing(true),
-  };
+  return { form, isClosing, submitForm, closeForm };
 }
 
 export type SaveForm<Values> = ReturnType<typeof useSaveForm<Values, unknown>>['form'];

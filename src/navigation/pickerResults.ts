@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useId } from 'react';
+import { useEffect, useId, useLayoutEffect, useRef } from 'react';
 
 type PickerListener = (selectedIds: string[]) => void;
 
@@ -8,10 +8,15 @@ const listenersByPickerId = new Map<string, PickerListener>();
 /** Registers `onPick` while the component is mounted, and returns the `pickerId` route param. */
 export function usePickerListener(onPick: PickerListener): string {
   const pickerId = useId();
-  const handlePick = useEffectEvent(onPick);
+  // Not useEffectEvent: React 19.2 never updates an effect event in a `memo` component.
+  const latestListenerRef = useRef(onPick);
+
+  useLayoutEffect(() => {
+    latestListenerRef.current = onPick;
+  });
 
   useEffect(() => {
-    listenersByPickerId.set(pickerId, (selectedIds) => handlePick(selectedIds));
+    listenersByPickerId.set(pickerId, (selectedIds) => latestListenerRef.current(selectedIds));
     return () => {
       listenersByPickerId.delete(pickerId);
     };

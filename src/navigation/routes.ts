@@ -45,7 +45,7 @@ export type RootStackParamList = {
   CurrentMemberSheet: { rotationId: string };
 
   IouDetail: { iouId: string };
-  IouEdit: { iouId?: string; direction?: IouDirection; personId?: string; pickerId?: string };
+  IouEdit: { iouId?: string; direction?: IouDirection; personId?: string };
   RepaymentSheet: { iouId: string; repaymentId?: string };
   SettledDateSheet: { iouId: string };
 

@@ -27,7 +27,7 @@ describe('check 8: money validation', () => {
     const app = await renderIous();
     await pressButton('Add IOU');
     await enterText('Amount', '0');
-    await pressButton('Person: None');
+    await pressButton('Person: Choose');
     await pressControl('radio', 'Sam');
 
     await pressButton('Save');

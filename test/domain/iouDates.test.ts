@@ -1,9 +1,8 @@
 import { createSettledDateInputSchema, isIouOverdue } from '@/domain/iouDates';
 
-import { createMoneyIou, createRepayment } from '../support/records';
+import { createMoneyIou, createRepayment, SETTLED } from '../support/records';
 
 const TODAY = '2027-03-10';
-const SETTLED = { status: 'settled', settledAt: '2027-03-08' };
 
 describe('isIouOverdue', () => {
   it.each([

@@ -1,8 +1,6 @@
 import { getIouHistory } from '@/domain/iouHistory';
 
-import { createItemIou, createMoneyIou, createRepayment } from '../support/records';
-
-const SETTLED = { status: 'settled', settledAt: '2027-03-08' };
+import { createItemIou, createMoneyIou, createRepayment, SETTLED } from '../support/records';
 
 it('orders entries newest first, and those of one date by reverse insertion', () => {
   const repayments = [

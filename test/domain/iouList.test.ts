@@ -7,9 +7,8 @@ import {
   createMoneyIou,
   createPeople,
   createRepayment,
+  SETTLED,
 } from '../support/records';
-
-const SETTLED = { status: 'settled', settledAt: '2027-03-08' };
 
 function listIds(ious, { direction = 'owedToMe', status = 'open', sortOrder = 'date' } = {}) {
   const data = createData({ ious, people: createPeople('Zoe', 'amy', 'Ben') });

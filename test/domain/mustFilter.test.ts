@@ -1,4 +1,5 @@
-import { adjustMustFilter, DEFAULT_MUST_FILTER } from '@/domain/mustFilter';
+import { adjustFilter } from '@/domain/listFilter';
+import { DEFAULT_MUST_FILTER, MUST_FILTER_RULES } from '@/domain/mustFilter';
 
 import { createMust } from '../support/records';
 
@@ -6,7 +7,11 @@ const BOOK = createMust({ id: 'book', type: 'book' });
 const FILM = createMust({ id: 'film', type: 'film' });
 const BOOK_FILTER = { ...DEFAULT_MUST_FILTER, type: 'book' };
 
-describe('adjustMustFilter', () => {
+function adjustMustFilter(filter, previousMusts, musts) {
+  return adjustFilter(MUST_FILTER_RULES, filter, previousMusts, musts);
+}
+
+describe('adjustFilter with the must rules', () => {
   it('retains a listed must that is marked done', () => {
     const filter = adjustMustFilter(BOOK_FILTER, [BOOK], [{ ...BOOK, status: 'done' }]);
 
@@ -27,6 +32,10 @@ describe('adjustMustFilter', () => {
 
   it('clears a type that hides the new must', () => {
     expect(adjustMustFilter(BOOK_FILTER, [BOOK], [BOOK, FILM]).type).toBeNull();
+  });
+
+  it('follows the new must if another must also changed', () => {
+    expect(adjustMustFilter(BOOK_FILTER, [BOOK], [{ ...BOOK }, FILM]).type).toBeNull();
   });
 
   it('changes only the status if the type matches the new must', () => {

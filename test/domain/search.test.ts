@@ -2,6 +2,7 @@ import { searchRecords } from '@/domain/search';
 import { buildSearchIndex } from '@/domain/searchIndex';
 
 import { FORMAT_1_DATA } from '../fixtures/exportFixture';
+import { formatters } from '../support/locale';
 import {
   createCompletion,
   createData,
@@ -11,7 +12,9 @@ import {
 } from '../support/records';
 
 function getResults(data, query) {
-  return searchRecords(buildSearchIndex(createData(data)), query).flatMap((group) => group.results);
+  return searchRecords(buildSearchIndex(createData(data), formatters.formatMoney), query).flatMap(
+    (group) => group.results,
+  );
 }
 
 function getRecords(data, query) {
@@ -42,7 +45,7 @@ describe('searched text', () => {
   });
 
   it('includes the name of a person in every section that refers to them', () => {
-    const groups = searchRecords(buildSearchIndex(FORMAT_1_DATA), 'zoe');
+    const groups = searchRecords(buildSearchIndex(FORMAT_1_DATA, formatters.formatMoney), 'zoe');
 
     expect(groups.map((group) => group.section)).toEqual(['people', 'shouts', 'musts']);
   });

@@ -1,7 +1,8 @@
 import { createReconciler } from '@/notifications/reconciler';
 import { loadData } from '@/storage/loadData';
 
-import { createNotifyingReminder, flushPromises, formatters, NOW } from './support';
+import { createNotifyingReminder, flushPromises, NOW } from './support';
+import { formatters } from '../support/locale';
 import { createSettings } from '../support/records';
 import { createTestStore } from '../support/testStore';
 

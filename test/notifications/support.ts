@@ -1,19 +1,13 @@
 import { addToDate } from '@/domain/dates';
-import { createFormatters } from '@/i18n/formatters';
 import { createNotificationSync } from '@/notifications/notificationSync';
 import { planNotifications } from '@/notifications/planNotifications';
 
+import { formatters } from '../support/locale';
 import { createData, createMoneyIou, createReminder } from '../support/records';
 import { createTestStore } from '../support/testStore';
 
 export const TODAY = '2027-03-10';
 export const NOW = `${TODAY}T15:00`;
-
-export const formatters = createFormatters({
-  languageTag: 'en-AU',
-  currencyCode: 'AUD',
-  uses24HourClock: false,
-});
 
 export function createReminderInput(overrides = {}) {
   return {

@@ -4,25 +4,31 @@ import { App } from '@/App';
 import { loadData } from '@/storage/loadData';
 
 import { advanceTime } from './interactions';
+import { locale } from './locale';
 import { createFakeServices } from './testStore';
 import { FakeDateTimePicker, FakeMenu } from '../fakes/controls';
+
+export const DEFAULT_NOW = '2027-03-10T15:00';
+
+export function createAppServices(data) {
+  return {
+    ...createFakeServices(data),
+    locale,
+    applyTimeZoneChange: jest.fn(),
+    Menu: FakeMenu,
+    DateTimePicker: FakeDateTimePicker,
+    sheetOptions: { presentation: 'formSheet' },
+  };
+}
 
 /**
  * Renders the whole app with fake services and fake timers. `now` is a local time, `data` is the
  * stored data, and any other option replaces the service of that name.
  */
-export async function renderApp({ now = '2027-03-10T15:00', data, ...serviceOverrides } = {}) {
+export async function renderApp({ now = DEFAULT_NOW, data, ...serviceOverrides } = {}) {
   jest.clearAllMocks();
   jest.useFakeTimers({ now: new Date(now) });
-  const services = {
-    ...createFakeServices(data),
-    locale: { languageTag: 'en-AU', currencyCode: 'AUD', uses24HourClock: false },
-    applyTimeZoneChange: jest.fn(),
-    Menu: FakeMenu,
-    DateTimePicker: FakeDateTimePicker,
-    sheetOptions: { presentation: 'formSheet' },
-    ...serviceOverrides,
-  };
+  const services = { ...createAppServices(data), ...serviceOverrides };
 
   const launchApp = async () => {
     render(<App services={services} />);

@@ -16,6 +16,7 @@ export const common = {
   ok: 'OK',
   all: 'All',
   none: 'None',
+  andMore: 'and {{count}} more',
   history: 'History',
   editEntryHint: 'Opens this entry to edit or delete it',
   entryDeleted: 'Entry deleted',

@@ -4,6 +4,7 @@ export const form = {
   note: 'Note',
   optionalNote: 'Note (optional)',
   labelWithValue: '{{label}}: {{value}}',
+  choose: 'Choose',
   clear: 'Clear {{label}}',
   pickDate: 'Pick a date',
   picker: '{{label}} picker',

@@ -145,7 +145,6 @@ export const ious = {
     },
     message_one: '{{payment}} That settles this IOU:',
     message_other: '{{payment}} That settles these {{count}} IOUs:',
-    more: 'and {{count}} more',
     saved: 'Settled up with {{name}}',
   },
 } as const;

@@ -28,17 +28,16 @@ export function CategoryEditScreen({ route }: ScreenProps<'CategoryEdit'>) {
   const reminders = useData('reminders');
   const category = useRecord('categories', categoryId);
 
-  const { form, submitForm, closeForm } = useEditorForm({
+  const { form, submitForm } = useEditorForm({
+    collectionName: 'categories',
+    recordId: categoryId,
     schema: createCategoryInputSchema(categories, categoryId),
     defaultValues: category ?? { name: '', icon: 'home', color: suggestCategoryColor(categories) },
-    onSave: (input) => {
-      if (categoryId) {
-        updateCategory(categoryId, input);
-        return;
-      }
+    onAdd: (input) => {
       const newCategoryId = addCategory(input);
       if (pickerId) sendPickerResult(pickerId, [newCategoryId]);
     },
+    onUpdate: updateCategory,
   });
   const color = useSelector(form.store, (state) => state.values.color);
 
@@ -49,10 +48,7 @@ export function CategoryEditScreen({ route }: ScreenProps<'CategoryEdit'>) {
         count: reminders.filter((reminder) => reminder.categoryId === id).length,
       }),
       undoMessage: t('common.deleted', { name }),
-      onDelete: () => {
-        deleteCategory(id);
-        closeForm();
-      },
+      onDelete: () => deleteCategory(id),
     });
 
   return (

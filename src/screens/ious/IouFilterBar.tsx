@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
 import { SegmentTabs } from '@/components/SegmentTabs';
-import type { IouFilter } from '@/domain/iouList';
+import type { IouFilter } from '@/domain/iouFilter';
 import { IOU_DIRECTIONS } from '@/domain/schemas/iou';
 
 interface Props {

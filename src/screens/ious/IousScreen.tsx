@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
@@ -8,38 +8,19 @@ import { EmptyState } from '@/components/EmptyState';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { SectionCardList } from '@/components/list/SectionCardList';
 import { SECTION_ICONS } from '@/components/sectionIcons';
-import { countOpenIous, type IouEntry, type IouFilter, listIous } from '@/domain/iouList';
-import { findRecord } from '@/domain/records';
-import { useAppState, useAppStore, useData, useToday } from '@/hooks/useAppStore';
-import { useFormatters } from '@/hooks/useFormatters';
-import { usePickerListener } from '@/navigation/pickerResults';
+import { IOU_FILTER_RULES } from '@/domain/iouFilter';
+import { countOpenIous, type IouEntry } from '@/domain/iouList';
+import { useData, useToday } from '@/hooks/useAppStore';
+import { useListFilter } from '@/hooks/useListFilter';
 
-import { DIRECTION_APPEARANCES, IOU_KINDS, KIND_APPEARANCES } from './iouAppearance';
+import { DIRECTION_APPEARANCES, KIND_APPEARANCES } from './iouAppearance';
 import { IouFilterBar } from './IouFilterBar';
 import { IouRow } from './IouRow';
 import { IouTotalsCard } from './IouTotalsCard';
+import { useIouList } from './useIouList';
 
 function renderIouRow({ iou, repaidAmount }: IouEntry) {
   return <IouRow iou={iou} repaidAmount={repaidAmount} />;
-}
-
-function useIouList(filter: IouFilter) {
-  const { t } = useTranslation();
-  const { compareText } = useFormatters();
-  const ious = useData('ious');
-  const repayments = useData('repayments');
-  const people = useData('people');
-  const sortOrder = useData('settings').sortOrders.ious;
-
-  return useMemo(() => {
-    const entries = listIous({ ious, repayments, people }, filter, sortOrder, compareText);
-    const sections = IOU_KINDS.map((kind) => ({
-      id: kind,
-      strip: { title: t(`ious.sections.${kind}`), palette: KIND_APPEARANCES[kind].palette },
-      rows: entries.filter((entry) => entry.iou.kind === kind),
-    }));
-    return { entries, sections };
-  }, [ious, repayments, people, filter, sortOrder, compareText, t]);
 }
 
 function OpenSummary() {
@@ -64,22 +45,17 @@ function OpenSummary() {
 export function IousScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const store = useAppStore();
-  const [filter, setFilter] = useState<IouFilter>({ direction: 'owedToMe', status: 'open' });
+  const ious = useData('ious');
+  const sortOrder = useData('settings').sortOrders.ious;
+  const [filter, setFilter] = useListFilter(ious, IOU_FILTER_RULES);
   const { direction, status } = filter;
-  const { entries, sections } = useIouList(filter);
-  const isEmpty = useAppState((state) => state.data.ious.length === 0);
-
-  // The filter follows a new IOU, which it could otherwise hide.
-  const pickerId = usePickerListener(([iouId]) => {
-    const addedIou = findRecord(store.getState().data.ious, iouId);
-    if (addedIou) setFilter({ direction: addedIou.direction, status: addedIou.status });
-  });
+  const { entries, sections } = useIouList(filter, sortOrder);
+  const isEmpty = ious.length === 0;
 
   const addAction: ButtonProps = {
     label: t('ious.add'),
     icon: 'plus',
-    onPress: () => navigation.navigate('IouEdit', { direction, pickerId }),
+    onPress: () => navigation.navigate('IouEdit', { direction }),
   };
 
   return (
@@ -88,7 +64,7 @@ export function IousScreen() {
       <SectionCardList
         sections={sections}
         renderRow={renderIouRow}
-        scrollResetKey={`${direction}:${status}`}
+        scrollResetKey={[direction, status, sortOrder].join()}
         ListHeaderComponent={
           status === 'open' ? <IouTotalsCard direction={direction} entries={entries} /> : null
         }

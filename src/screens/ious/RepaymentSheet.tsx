@@ -1,6 +1,6 @@
-import { findRecord } from '@/domain/records';
 import { getRepayments } from '@/domain/repayments';
 import { useDataSnapshot } from '@/hooks/useAppStore';
+import { useSheetRecord } from '@/hooks/useSheetRecord';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { RepaymentForm } from './RepaymentForm';
@@ -8,9 +8,9 @@ import { RepaymentForm } from './RepaymentForm';
 export function RepaymentSheet({ route }: ScreenProps<'RepaymentSheet'>) {
   const { iouId, repaymentId } = route.params;
   const data = useDataSnapshot();
-  const iou = findRecord(data.ious, iouId);
+  const iou = useSheetRecord('ious', iouId);
   const repayments = getRepayments(data.repayments, iouId);
-  const editedRepayment = findRecord(repayments, repaymentId);
+  const editedRepayment = useSheetRecord('repayments', repaymentId);
 
   if (iou?.kind !== 'money') return null;
   return <RepaymentForm iou={iou} repayments={repayments} editedRepayment={editedRepayment} />;

@@ -22,7 +22,7 @@ export function SettleUpList({ entries }: { entries: readonly IouEntry[] }) {
       ))}
       {hiddenCount > 0 && (
         <Text color="textSecondary" style={styles.hiddenCount}>
-          {t('ious.settleUp.more', { count: hiddenCount })}
+          {t('common.andMore', { count: hiddenCount })}
         </Text>
       )}
     </View>

@@ -7,12 +7,12 @@ import {
   getMaximumEntryDate,
   getMinimumSettledDate,
 } from '@/domain/iouDates';
-import { findRecord } from '@/domain/records';
 import { getRepayments } from '@/domain/repayments';
 import type { Iou, Repayment } from '@/domain/schemas/iou';
 import { useActions, useDataSnapshot, useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { useSheetRecord } from '@/hooks/useSheetRecord';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { useIouDescription } from './useIouDescription';
@@ -55,8 +55,8 @@ function SettledDateForm({ iou, repayments }: { iou: Iou; repayments: readonly R
 }
 
 export function SettledDateSheet({ route }: ScreenProps<'SettledDateSheet'>) {
-  const { ious, repayments } = useDataSnapshot();
-  const iou = findRecord(ious, route.params.iouId);
+  const { repayments } = useDataSnapshot();
+  const iou = useSheetRecord('ious', route.params.iouId);
 
   if (!iou) return null;
   return <SettledDateForm iou={iou} repayments={getRepayments(repayments, iou.id)} />;

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { createIouInputSchema, type IouFormValues, type IouInput } from '@/domain/iouInput';
 import { getRepayments } from '@/domain/repayments';
@@ -7,16 +7,10 @@ import { useDefaultCurrency } from '@/hooks/useDefaultCurrency';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecord } from '@/hooks/useRecord';
-import { sendPickerResult } from '@/navigation/pickerResults';
 import type { RootStackParamList } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
 
-export function useIouForm({
-  iouId,
-  direction,
-  personId,
-  pickerId,
-}: RootStackParamList['IouEdit']) {
+export function useIouForm({ iouId, direction, personId }: RootStackParamList['IouEdit']) {
   const { locale } = useServices();
   const store = useAppStore();
   const { addIou, updateIou } = store.actions;
@@ -29,15 +23,13 @@ export function useIouForm({
     () => (iouId ? getRepayments(allRepayments, iouId) : []),
     [allRepayments, iouId],
   );
+  const hasRepayments = repayments.length > 0;
 
   const getPeople = () => store.getState().data.people;
 
-  const saveNewIou = (input: IouInput) => {
-    const addedId = addIou(input);
-    if (pickerId) sendPickerResult(pickerId, [addedId]);
-  };
-
   const { form, submitForm } = useEditorForm<IouFormValues, IouInput>({
+    collectionName: 'ious',
+    recordId: iouId,
     schema: createIouInputSchema({ getPeople, iou, repayments }, today, locale.languageTag),
     defaultValues: {
       direction: iou?.direction ?? direction ?? 'owedToMe',
@@ -51,8 +43,17 @@ export function useIouForm({
       notificationEnabled: iou?.notificationEnabled ?? false,
       note: iou?.note ?? '',
     },
-    onSave: (input) => (iou ? updateIou(iou.id, input) : saveNewIou(input)),
+    onAdd: addIou,
+    onUpdate: updateIou,
   });
 
-  return { form, submitForm, hasRepayments: repayments.length > 0 };
+  // A repayment can be added on a screen above the editor after the draft has changed these fields.
+  const lockedCurrency = hasRepayments ? iou?.currency : null;
+  useEffect(() => {
+    if (!lockedCurrency) return;
+    form.setFieldValue('kind', 'money');
+    form.setFieldValue('currency', lockedCurrency);
+  }, [form, lockedCurrency]);
+
+  return { form, submitForm, hasRepayments };
 }

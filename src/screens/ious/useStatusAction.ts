@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/Icon';
@@ -24,6 +25,8 @@ export function useStatusAction(iou: Iou): StatusAction {
   const runSaveAction = useSaveAction();
   const getPersonName = usePersonName();
   const person = useRecord('people', iou.personId);
+  // The row can be recycled for another IOU while the picker is open.
+  const pickerIouIdRef = useRef(iou.id);
 
   const settleIou = () =>
     runSaveAction(() => actions.settleIous([iou.id]), {
@@ -31,29 +34,31 @@ export function useStatusAction(iou: Iou): StatusAction {
       hasHaptic: true,
     });
 
-  const reopenIou = (personId: string) =>
-    runSaveAction(() => actions.reopenIou(iou.id, personId), { undoMessage: t('ious.reopened') });
+  const reopenIou = (iouId: string, personId: string) =>
+    runSaveAction(() => actions.reopenIou(iouId, personId), { undoMessage: t('ious.reopened') });
 
   const pickerId = usePickerListener(([personId]) => {
     // A sheet dismisses the save error as it closes, so the save waits until it has closed.
     const unsubscribe = navigation.addListener('focus', () => {
       unsubscribe();
-      if (personId) reopenIou(personId);
+      if (personId) reopenIou(pickerIouIdRef.current, personId);
     });
   });
 
-  const openPersonPicker = () =>
+  const openPersonPicker = () => {
+    pickerIouIdRef.current = iou.id;
     navigation.navigate('PersonPickerSheet', {
       pickerId,
       mode: 'required',
       selectedIds: [],
       title: t('ious.reopenPickerTitle'),
     });
+  };
 
   if (iou.status === 'open') return { label: t('ious.settle'), icon: 'check', onPress: settleIou };
   return {
     label: t('ious.reopen'),
     icon: 'restore',
-    onPress: person ? () => reopenIou(person.id) : openPersonPicker,
+    onPress: person ? () => reopenIou(iou.id, person.id) : openPersonPicker,
   };
 }

@@ -28,9 +28,12 @@ export function MustEditScreen({ route }: ScreenProps<'MustEdit'>) {
   }));
 
   const { form, submitForm } = useEditorForm({
+    collectionName: 'musts',
+    recordId: mustId,
     schema: mustInputSchema,
     defaultValues: must ?? { title: '', type: presetType, recommenderId: null, note: '', link: '' },
-    onSave: (input) => (must ? updateMust(must.id, input) : addMust(input)),
+    onAdd: addMust,
+    onUpdate: updateMust,
   });
 
   return (

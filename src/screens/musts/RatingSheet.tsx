@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/layout/FormSheet';
 import { ratingInputSchema } from '@/domain/musts';
-import { getRecord } from '@/domain/records';
-import { useActions, useDataSnapshot } from '@/hooks/useAppStore';
+import type { Must } from '@/domain/schemas/must';
+import { useActions } from '@/hooks/useAppStore';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { useSheetRecord } from '@/hooks/useSheetRecord';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { RatingField } from './RatingField';
 
 /** Marks a must done with an optional rating, or changes the rating of a must that is done. */
-export function RatingSheet({ route }: ScreenProps<'RatingSheet'>) {
+function RatingForm({ must }: { must: Must }) {
   const { t } = useTranslation();
   const { completeMust, rateMust } = useActions();
   const getPersonName = usePersonName();
-  const must = getRecord(useDataSnapshot().musts, route.params.mustId);
   const { title, recommenderId } = must;
   const isDone = must.status === 'done';
 
@@ -42,4 +42,9 @@ export function RatingSheet({ route }: ScreenProps<'RatingSheet'>) {
       <form.Field name="rating">{(field) => <RatingField field={field} />}</form.Field>
     </FormSheet>
   );
+}
+
+export function RatingSheet({ route }: ScreenProps<'RatingSheet'>) {
+  const must = useSheetRecord('musts', route.params.mustId);
+  return must ? <RatingForm must={must} /> : null;
 }

@@ -17,9 +17,12 @@ export function useMustHandlers() {
   return {
     /** Opens the rating sheet for a must that is to do, and reopens one that is done. */
     toggleStatus: ({ id, title, status }: Must) => {
-      if (status === 'todo') navigation.navigate('RatingSheet', { mustId: id });
-      else
+      // Both branches share one double-tap guard, so the sheet never covers the Undo offer.
+      if (status === 'todo') {
+        runSaveAction(() => navigation.navigate('RatingSheet', { mustId: id }));
+      } else {
         runSaveAction(() => reopenMust(id), { undoMessage: t('musts.reopened', { name: title }) });
+      }
     },
     confirmMustDeletion: ({ id, title }: Must) =>
       confirmDeletion({

@@ -11,6 +11,9 @@ import { useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getPaletteForId } from '@/theme/paletteForId';
 
+const NO_RECOMMENDER_ID = 'recommender:none';
+const REMOVED_RECOMMENDER_ID = 'recommender:removed';
+
 /** Returns one card for each recommender if sorted by recommender, and a single card otherwise. */
 export function useMustSections(
   filter: MustFilter,
@@ -26,15 +29,23 @@ export function useMustSections(
     if (sortOrder !== 'recommender') return [{ id: 'all', rows: listedMusts }];
 
     const namesById = new Map(people.map(({ id, name }) => [id, name]));
-    const getStrip = (personId: string | null): CardSection<Must>['strip'] => {
-      if (personId === null) return { title: t('musts.noRecommender'), palette: 'gray' };
-      const name = namesById.get(personId);
-      if (name === undefined) return { title: t('common.removedPerson'), palette: 'gray' };
-      return { title: name, palette: getPaletteForId(personId) };
+    const getSectionId = ({ recommenderId }: Must) => {
+      if (recommenderId === null) return NO_RECOMMENDER_ID;
+      return namesById.has(recommenderId) ? recommenderId : REMOVED_RECOMMENDER_ID;
     };
-    return Array.from(
-      groupRecords(listedMusts, (must) => must.recommenderId),
-      ([personId, rows]) => ({ id: personId ?? '', strip: getStrip(personId), rows }),
-    );
+    const getStrip = (sectionId: string): CardSection<Must>['strip'] => {
+      const name = namesById.get(sectionId);
+      if (name !== undefined) return { title: name, palette: getPaletteForId(sectionId) };
+      const isRemoved = sectionId === REMOVED_RECOMMENDER_ID;
+      return {
+        title: t(isRemoved ? 'common.removedPerson' : 'musts.noRecommender'),
+        palette: 'gray',
+      };
+    };
+    return Array.from(groupRecords(listedMusts, getSectionId), ([id, rows]) => ({
+      id,
+      strip: getStrip(id),
+      rows,
+    }));
   }, [musts, people, filter, sortOrder, compareText, t]);
 }

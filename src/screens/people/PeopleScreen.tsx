@@ -8,25 +8,22 @@ import { PageScreen } from '@/components/layout/PageScreen';
 import { RecordList } from '@/components/list/RecordList';
 import { SearchField } from '@/components/SearchField';
 import { SECTION_ICONS } from '@/components/sectionIcons';
-import type { Person } from '@/domain/schemas/person';
 import { matchesQuery } from '@/domain/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
 import { PersonRow } from './PersonRow';
 import { useSortedPeople } from './useSortedPeople';
+import { useUsageText } from './useUsageText';
 
 /** A shorter list fits on one screen and needs no search field. */
 const MIN_SEARCHABLE_COUNT = 10;
-
-function renderPersonRow({ item }: { item: Person }) {
-  return <PersonRow person={item} />;
-}
 
 export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const people = useSortedPeople();
+  const getUsageText = useUsageText();
   const isEmpty = people.length === 0;
 
   return (
@@ -40,7 +37,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
       <RecordList
         layout="page"
         data={people.filter((person) => matchesQuery(person.name, query))}
-        renderItem={renderPersonRow}
+        renderItem={({ item }) => <PersonRow person={item} usageText={getUsageText(item.id)} />}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
           <>

@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import { TextField } from '@/components/form/TextField';
 import { FormSheet } from '@/components/layout/FormSheet';
-import { findRecord } from '@/domain/records';
 import { MAX_NAME_LENGTH } from '@/domain/schemas/fields';
-import { useActions, useDataSnapshot } from '@/hooks/useAppStore';
+import { useActions } from '@/hooks/useAppStore';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { useSheetRecord } from '@/hooks/useSheetRecord';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { usePersonNameSchema } from './usePersonNameSchema';
@@ -14,7 +14,7 @@ import { usePersonNameSchema } from './usePersonNameSchema';
 export function PersonSheet({ route }: ScreenProps<'PersonSheet'>) {
   const { t } = useTranslation();
   const { addPerson, renamePerson } = useActions();
-  const person = findRecord(useDataSnapshot().people, route.params.personId);
+  const person = useSheetRecord('people', route.params.personId);
   const nameSchema = usePersonNameSchema(person?.id);
 
   const { form, submitForm } = useSaveForm({

@@ -5,6 +5,7 @@ import { type IconAppearance, IconTile } from '@/components/IconTile';
 import { SECTION_ICONS } from '@/components/sectionIcons';
 import { Text } from '@/components/Text';
 import type { PersonUsage } from '@/domain/personUsage';
+import type { Identified } from '@/domain/records';
 import { calculateRemainder, getRepayments, sumRepayments } from '@/domain/repayments';
 import type { Iou } from '@/domain/schemas/iou';
 import { useData } from '@/hooks/useAppStore';
@@ -12,27 +13,40 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/i18n/joinDetails';
 import { spacing } from '@/theme/tokens';
 
-interface SectionProps extends IconAppearance {
+/** Per section. The content of a dialog is not virtualised. */
+const MAX_ROW_COUNT = 15;
+
+interface SectionProps<Row> extends IconAppearance {
   usageKey: keyof PersonUsage;
-  names: string[];
+  records: readonly Row[];
+  formatRecord: (record: Row) => string;
 }
 
-function UsageSection({ usageKey, names, ...appearance }: SectionProps) {
+function UsageSection<Row extends Identified>({
+  usageKey,
+  records,
+  formatRecord,
+  ...appearance
+}: SectionProps<Row>) {
   const { t } = useTranslation();
+  const hiddenCount = records.length - MAX_ROW_COUNT;
 
-  if (names.length === 0) return null;
+  if (records.length === 0) return null;
   return (
     <View accessible style={styles.section}>
       <IconTile {...appearance} />
       <View style={styles.names}>
         <Text variant="metadata" color="textSecondary">
-          {t(`people.usage.${usageKey}`, { count: names.length })}
+          {t(`people.usage.${usageKey}`, { count: records.length })}
         </Text>
-        {names.map((name, index) => (
-          <Text key={index} weight="semibold" numberOfLines={3}>
-            {name}
+        {records.slice(0, MAX_ROW_COUNT).map((record) => (
+          <Text key={record.id} weight="semibold" numberOfLines={3}>
+            {formatRecord(record)}
           </Text>
         ))}
+        {hiddenCount > 0 && (
+          <Text color="textSecondary">{t('common.andMore', { count: hiddenCount })}</Text>
+        )}
       </View>
     </View>
   );
@@ -59,19 +73,22 @@ export function PersonUsageList({ usage }: { usage: PersonUsage }) {
         usageKey="shoutGroups"
         icon={SECTION_ICONS.shouts}
         palette="amber"
-        names={usage.shoutGroups.map((group) => group.name)}
+        records={usage.shoutGroups}
+        formatRecord={(group) => group.name}
       />
       <UsageSection
         usageKey="rotations"
         icon={SECTION_ICONS.turns}
         palette="lime"
-        names={usage.rotations.map((rotation) => rotation.name)}
+        records={usage.rotations}
+        formatRecord={(rotation) => rotation.name}
       />
       <UsageSection
         usageKey="openIous"
         icon={SECTION_ICONS.ious}
         palette="mint"
-        names={usage.openIous.map(describeIou)}
+        records={usage.openIous}
+        formatRecord={describeIou}
       />
     </>
   );

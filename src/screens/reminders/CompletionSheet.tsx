@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { getCompletionHistory } from '@/domain/completions';
-import { findRecord } from '@/domain/records';
 import { useDataSnapshot } from '@/hooks/useAppStore';
+import { useSheetRecord } from '@/hooks/useSheetRecord';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { EditCompletionForm } from './EditCompletionForm';
@@ -10,10 +10,10 @@ import { NewCompletionForm } from './NewCompletionForm';
 
 export function CompletionSheet({ route }: ScreenProps<'CompletionSheet'>) {
   const { reminderId, completionId } = route.params;
-  const { reminders, completions } = useDataSnapshot();
+  const { completions } = useDataSnapshot();
   const [history] = useState(() => getCompletionHistory(completions, reminderId));
-  const reminder = findRecord(reminders, reminderId);
-  const completion = findRecord(history, completionId);
+  const reminder = useSheetRecord('reminders', reminderId);
+  const completion = useSheetRecord('completions', completionId);
 
   if (!reminder) return null;
   if (completion)

@@ -7,20 +7,20 @@ import {
   createPostponeInputSchema,
   POSTPONE_UNITS,
 } from '@/domain/postponement';
-import { getRecord } from '@/domain/records';
-import { useActions, useDataSnapshot, useToday } from '@/hooks/useAppStore';
+import type { Reminder } from '@/domain/schemas/reminder';
+import { useActions, useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { useSheetRecord } from '@/hooks/useSheetRecord';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { NextDuePreview } from './NextDuePreview';
 
-export function PostponeSheet({ route }: ScreenProps<'PostponeSheet'>) {
+function PostponeForm({ reminder }: { reminder: Reminder }) {
   const { t } = useTranslation();
   const { postponeReminder } = useActions();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const reminder = getRecord(useDataSnapshot().reminders, route.params.reminderId);
   const minimumDate = calculatePostponedDate(reminder, 'day', today);
   const presets = POSTPONE_UNITS.map((unit) => ({
     label: t(`reminders.postpone.units.${unit}`),
@@ -58,4 +58,9 @@ export function PostponeSheet({ route }: ScreenProps<'PostponeSheet'>) {
       </form.Field>
     </FormSheet>
   );
+}
+
+export function PostponeSheet({ route }: ScreenProps<'PostponeSheet'>) {
+  const reminder = useSheetRecord('reminders', route.params.reminderId);
+  return reminder ? <PostponeForm reminder={reminder} /> : null;
 }

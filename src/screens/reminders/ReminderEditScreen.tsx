@@ -10,7 +10,6 @@ import { TitleField } from '@/components/form/TitleField';
 import { SectionHeading } from '@/components/Heading';
 import { EditorScreen } from '@/components/layout/EditorScreen';
 import { INTERVAL_UNITS } from '@/domain/schemas/reminder';
-import { useRecord } from '@/hooks/useRecord';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { AdvanceNoticeField } from './AdvanceNoticeField';
@@ -21,11 +20,7 @@ import { CategoryField } from '../categories/CategoryField';
 
 export function ReminderEditScreen({ route }: ScreenProps<'ReminderEdit'>) {
   const { t } = useTranslation();
-  const reminder = useRecord('reminders', route.params.reminderId);
-  const { form, submitForm, intervalListeners, nextDueListeners } = useReminderForm(
-    reminder,
-    route.params.preset,
-  );
+  const { form, submitForm, intervalListeners, nextDueListeners } = useReminderForm(route.params);
   const isNotifying = useSelector(form.store, (state) => state.values.notify);
   const unitOptions = INTERVAL_UNITS.map((unit) => ({
     value: unit,

@@ -1,54 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { Emphasis } from '@/components/Emphasis';
 import { EmptyState } from '@/components/EmptyState';
 import { TabScreen } from '@/components/layout/TabScreen';
-import { type CardSection, SectionCardList } from '@/components/list/SectionCardList';
-import { groupReminders } from '@/domain/reminderList';
-import type { Category } from '@/domain/schemas/category';
+import { SectionCardList } from '@/components/list/SectionCardList';
+import { REMINDER_FILTER_RULES } from '@/domain/reminderFilter';
 import type { Reminder } from '@/domain/schemas/reminder';
-import type { SortOrders } from '@/domain/schemas/settings';
-import { useAppState, useData } from '@/hooks/useAppStore';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useData } from '@/hooks/useAppStore';
+import { useListFilter } from '@/hooks/useListFilter';
 import { useRecord } from '@/hooks/useRecord';
 
 import { CategoryChips } from './CategoryChips';
 import { ReminderRow } from './ReminderRow';
 import { RemindersEmptyState } from './RemindersEmptyState';
 import { useDueCounts } from './useDueCounts';
+import { useReminderSections } from './useReminderSections';
 import { getCategoryAppearance } from '../categories/categoryAppearance';
 import { PermissionBanner } from '../settings/PermissionBanner';
 
 function renderReminderRow(reminder: Reminder) {
   return <ReminderRow reminder={reminder} />;
-}
-
-function useReminderSections(
-  filterCategory: Category | undefined,
-  sortOrder: SortOrders['reminders'],
-): CardSection<Reminder>[] {
-  const { t } = useTranslation();
-  const { compareText } = useFormatters();
-  const reminders = useData('reminders');
-  const categories = useData('categories');
-
-  return useMemo(
-    () =>
-      groupReminders({ reminders, categories }, sortOrder, compareText)
-        .filter((group) => !filterCategory || group.category === filterCategory)
-        .map((group) => ({
-          id: group.category?.id ?? '',
-          strip: {
-            title: group.category?.name ?? t('categories.uncategorised'),
-            palette: getCategoryAppearance(group.category).palette,
-          },
-          rows: group.reminders,
-        })),
-    [reminders, categories, sortOrder, compareText, filterCategory, t],
-  );
 }
 
 function DueSummary() {
@@ -70,11 +43,12 @@ function DueSummary() {
 export function RemindersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [filterCategoryId, setFilterCategoryId] = useState<string | null>(null);
+  const reminders = useData('reminders');
+  const [filterCategoryId, setFilterCategoryId] = useListFilter(reminders, REMINDER_FILTER_RULES);
   const filterCategory = useRecord('categories', filterCategoryId);
   const sortOrder = useData('settings').sortOrders.reminders;
   const sections = useReminderSections(filterCategory, sortOrder);
-  const isEmpty = useAppState((state) => state.data.reminders.length === 0);
+  const isEmpty = reminders.length === 0;
 
   const addAction: ButtonProps = {
     label: t('reminders.add'),

@@ -7,10 +7,11 @@ import {
   type ReminderFormValues,
   reminderInputSchema,
 } from '@/domain/reminders';
-import type { Interval, Reminder } from '@/domain/schemas/reminder';
+import type { Interval } from '@/domain/schemas/reminder';
 import { useActions, useData, useToday } from '@/hooks/useAppStore';
 import { useEditorForm } from '@/hooks/useEditorForm';
-import type { ReminderPreset } from '@/navigation/routes';
+import { useRecord } from '@/hooks/useRecord';
+import type { ReminderPreset, RootStackParamList } from '@/navigation/routes';
 
 function createNewFormValues(
   preset: ReminderPreset,
@@ -32,18 +33,22 @@ function createNewFormValues(
 }
 
 /** The reminder editor's form, with the field listeners that keep `nextDue` in sync. */
-export function useReminderForm(reminder: Reminder | undefined, preset: ReminderPreset = {}) {
+export function useReminderForm({ reminderId, preset = {} }: RootStackParamList['ReminderEdit']) {
+  const reminder = useRecord('reminders', reminderId);
   const { addReminder, updateReminder } = useActions();
   const { defaultNotifyTime } = useData('settings');
   const today = useToday();
   const [isNextDuePicked, setIsNextDuePicked] = useState(false);
 
   const { form, submitForm } = useEditorForm({
+    collectionName: 'reminders',
+    recordId: reminderId,
     schema: reminderInputSchema,
     defaultValues: reminder
       ? { ...reminder, intervalCount: String(reminder.intervalCount) }
       : createNewFormValues(preset, today, defaultNotifyTime),
-    onSave: (input) => (reminder ? updateReminder(reminder.id, input) : addReminder(input)),
+    onAdd: addReminder,
+    onUpdate: updateReminder,
   });
 
   const deriveNextDue = (interval: Interval): string | null => {

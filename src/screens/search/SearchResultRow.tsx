@@ -56,9 +56,7 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
     <ListRow
       variant="card"
       leading={presentation.leading}
-      title={
-        <HighlightedText segments={highlightText(presentation.title ?? entry.title.text, terms)} />
-      }
+      title={<HighlightedText segments={highlightText(entry.title.text, terms)} />}
       subtitle={
         (firstDetail ?? secondDetail) && (
           <>

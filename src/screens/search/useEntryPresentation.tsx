@@ -18,8 +18,6 @@ const LEADING_SIZE = 40;
 
 interface EntryPresentation {
   leading: ReactNode;
-  /** Replaces the title of the entry. */
-  title?: string;
   namesPrefix?: string;
   /** Shown if the entry has no names. */
   namesFallback?: string;
@@ -31,7 +29,7 @@ interface EntryPresentation {
 export function useEntryPresentation({ section, record }: SearchEntry): EntryPresentation {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatDueText, formatMoney } = useFormatters();
+  const { formatDate, formatDueText } = useFormatters();
   const category = useRecord('categories', section === 'reminders' ? record.categoryId : null);
 
   switch (section) {
@@ -68,7 +66,6 @@ export function useEntryPresentation({ section, record }: SearchEntry): EntryPre
     case 'ious':
       return {
         leading: <Avatar personId={record.personId} size={LEADING_SIZE} />,
-        title: record.kind === 'money' ? formatMoney(record) : record.item,
         namesFallback: t('common.removedPerson'),
         status:
           record.settledAt === null

@@ -22,9 +22,12 @@ export function ShoutGroupEditScreen({ route }: ScreenProps<'ShoutGroupEdit'>) {
   const { addShoutGroup, updateShoutGroup } = useActions();
   const group = useRecord('shoutGroups', route.params.groupId);
   const { form, submitForm } = useEditorForm({
+    collectionName: 'shoutGroups',
+    recordId: route.params.groupId,
     schema: shoutGroupInputSchema,
     defaultValues: group ?? NEW_GROUP_VALUES,
-    onSave: (input) => (group ? updateShoutGroup(group.id, input) : addShoutGroup(input)),
+    onAdd: addShoutGroup,
+    onUpdate: updateShoutGroup,
   });
   const kindOptions = SHOUT_GROUP_KINDS.map((kind) => ({
     value: kind,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { findRecord } from '@/domain/records';
 import { getShoutHistory } from '@/domain/shouts';
 import { useDataSnapshot } from '@/hooks/useAppStore';
+import { useSheetRecord } from '@/hooks/useSheetRecord';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { EditShoutForm } from './EditShoutForm';
@@ -10,10 +10,10 @@ import { NewShoutForm } from './NewShoutForm';
 
 export function ShoutSheet({ route }: ScreenProps<'ShoutSheet'>) {
   const { groupId, shoutId } = route.params;
-  const { shoutGroups, shouts } = useDataSnapshot();
+  const { shouts } = useDataSnapshot();
   const [history] = useState(() => getShoutHistory(shouts, groupId));
-  const group = findRecord(shoutGroups, groupId);
-  const shout = findRecord(history, shoutId);
+  const group = useSheetRecord('shoutGroups', groupId);
+  const shout = useSheetRecord('shouts', shoutId);
 
   if (!group) return null;
   if (shout) return <EditShoutForm group={group} shout={shout} />;

@@ -5,25 +5,25 @@ import { Avatar } from '@/components/Avatar';
 import { Sheet } from '@/components/layout/Sheet';
 import { ChoiceRow } from '@/components/list/ChoiceRow';
 import { RecordList } from '@/components/list/RecordList';
-import { getRecord } from '@/domain/records';
 import { getCurrentMemberId } from '@/domain/rotations';
-import { useActions, useDataSnapshot } from '@/hooks/useAppStore';
+import type { Rotation } from '@/domain/schemas/rotation';
+import { useActions } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useSheetRecord } from '@/hooks/useSheetRecord';
 import type { ScreenProps } from '@/navigation/routes';
 import { minHeight } from '@/theme/tokens';
 
 import { useTurnText } from './useTurnText';
 
-export function CurrentMemberSheet({ route }: ScreenProps<'CurrentMemberSheet'>) {
+function CurrentMemberPicker({ rotation }: { rotation: Rotation }) {
   const { t } = useTranslation();
   const { setCurrentMember } = useActions();
   const { formatCurrentMember } = useTurnText();
   const getPersonName = usePersonName();
   const runSaveAction = useSaveAction();
   const closeScreen = useCloseScreen();
-  const rotation = getRecord(useDataSnapshot().rotations, route.params.rotationId);
   const currentId = getCurrentMemberId(rotation);
   const members = rotation.memberIds.map((id) => ({ id }));
 
@@ -54,6 +54,11 @@ export function CurrentMemberSheet({ route }: ScreenProps<'CurrentMemberSheet'>)
       </View>
     </Sheet>
   );
+}
+
+export function CurrentMemberSheet({ route }: ScreenProps<'CurrentMemberSheet'>) {
+  const rotation = useSheetRecord('rotations', route.params.rotationId);
+  return rotation ? <CurrentMemberPicker rotation={rotation} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -17,9 +17,12 @@ export function RotationEditScreen({ route }: ScreenProps<'RotationEdit'>) {
   const rotation = useRecord('rotations', route.params.rotationId);
 
   const { form, submitForm } = useEditorForm({
+    collectionName: 'rotations',
+    recordId: route.params.rotationId,
     schema: rotationInputSchema,
     defaultValues: rotation ?? { name: '', memberIds: [] },
-    onSave: (input) => (rotation ? updateRotation(rotation.id, input) : addRotation(input)),
+    onAdd: addRotation,
+    onUpdate: updateRotation,
   });
 
   const getMembersHint = (memberIds: string[]) => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
-import { createSamIou, renderIouDetail, renderIous, SETTLED } from './renderIous';
+import { createSamIou, renderIouDetail, renderIous } from './renderIous';
 import {
   advanceTime,
   getTexts,
@@ -9,7 +9,7 @@ import {
   pressButton,
   pressControl,
 } from '../../support/interactions';
-import { createItemIou, createRepayment } from '../../support/records';
+import { createItemIou, createRepayment, SETTLED } from '../../support/records';
 
 describe('an IOU of 500 with repayments of 200 and 150', () => {
   beforeEach(async () => {

@@ -13,7 +13,7 @@ import { createRepayment } from '../../support/records';
 async function enterNewIou() {
   await pressButton('Add IOU');
   await enterText('Amount', '19.99');
-  await pressButton('Person: None');
+  await pressButton('Person: Choose');
   await pressControl('radio', 'Sam');
 }
 
@@ -83,7 +83,7 @@ describe('a new IOU', () => {
     await pressButton('Add IOU');
     await enterText('Amount', '5');
     await pressButton('Save');
-    await pressButton('Person: None');
+    await pressButton('Person: Choose');
     await enterText('Search or add a name', 'Theo');
     await pressButton('Add person “Theo”');
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { lightColors } from '@/theme/colors';
 
-import { createSamIou, renderIous, SETTLED } from './renderIous';
+import { createSamIou, renderIous } from './renderIous';
 import {
   getTexts,
   pressButton,
@@ -10,7 +11,7 @@ import {
   runAccessibilityAction,
   selectMenuItem,
 } from '../../support/interactions';
-import { createItemIou, createRepayment } from '../../support/records';
+import { createItemIou, createRepayment, SETTLED } from '../../support/records';
 
 describe('empty states', () => {
   it('prompts for the first IOU', async () => {
@@ -106,6 +107,15 @@ it('keeps the selected sort order after a restart', async () => {
   await pressTab('IOUs');
 
   expect(getTexts(/^(Sam|Priya)$/)).toEqual(['Priya', 'Sam']);
+});
+
+it('scrolls to the top when the sort order changes', async () => {
+  await renderIous({ ious: [createSamIou()] });
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await selectMenuItem('Sort by', 'Person');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });
 
 describe('accessibility actions', () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSamIou, renderIouDetail, SETTLED } from './renderIous';
+import { createSamIou, renderIouDetail } from './renderIous';
 import { enterText, pressButton } from '../../support/interactions';
-import { createRepayment } from '../../support/records';
+import { createRepayment, SETTLED } from '../../support/records';
 
 async function enterNewRepayment(amountText, iou = createSamIou()) {
   const app = await renderIouDetail(iou);

@@ -2,8 +2,6 @@ import { pressButton, pressTab } from '../../support/interactions';
 import { createMoneyIou, createPeople } from '../../support/records';
 import { renderApp } from '../../support/renderApp';
 
-export const SETTLED = { status: 'settled', settledAt: '2027-03-08' };
-
 /** Creates an IOU of 20 AUD that Sam has owed since 1 March 2027. */
 export function createSamIou(overrides = {}) {
   return createMoneyIou({ personId: 'sam', ...overrides });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getListedTitles, renderMustsTab } from './renderMusts';
 import {
@@ -82,6 +82,24 @@ describe('filtering and sorting', () => {
   });
 });
 
+it('groups the musts of all removed recommenders under one heading', async () => {
+  await renderMustsTab(['first', 'second'].map((id) => createMust({ id, recommenderId: id })));
+
+  await selectMenuItem('Sort by', 'Recommender');
+
+  expect(screen.getAllByText('Removed person')).toHaveLength(1);
+});
+
+it('keeps the sort order after a restart', async () => {
+  const app = await renderMustsTab();
+  await selectMenuItem('Sort by', 'Title');
+
+  await app.restartApp();
+  await pressTab('Musts');
+
+  expect(getListedTitles()).toEqual(['Alien', 'Piranesi']);
+});
+
 describe('a must just marked done', () => {
   beforeEach(async () => {
     await renderMustsTab();
@@ -153,6 +171,16 @@ describe('unchecking a done must', () => {
 
     expect(screen.getByRole('button', { name: 'Circe · Book · 4 stars' })).toBeOnTheScreen();
   });
+});
+
+it('opens no rating sheet on a double tap of a done must', async () => {
+  await renderMustsTab();
+  await pressTab('Done');
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Mark Circe done' }));
+  await pressControl('checkbox', 'Mark Circe done');
+
+  expect(screen.queryByRole('radio', { name: '4 stars' })).toBeNull();
 });
 
 describe('swipe actions', () => {

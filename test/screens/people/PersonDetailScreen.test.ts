@@ -148,3 +148,17 @@ describe('deleting a former member', () => {
     expect(app.getStoredData().people).toEqual(people);
   });
 });
+
+it('names only the first 15 of 500 IOUs that block a deletion', async () => {
+  const ious = Array.from({ length: 500 }, (_, index) =>
+    createMoneyIou({ id: `iou-${index}`, note: 'Taxi' }),
+  );
+  await renderPersonDetail({ ious });
+
+  await pressButton('Delete A');
+
+  expect(getTexts(/^(Owes you \$20.00 · Taxi|and \d+ more)$/)).toEqual([
+    ...Array(15).fill('Owes you $20.00 · Taxi'),
+    'and 485 more',
+  ]);
+});

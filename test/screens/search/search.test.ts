@@ -11,7 +11,7 @@ import {
   pressButton,
   pressTab,
 } from '../../support/interactions';
-import { createMust } from '../../support/records';
+import { createMoneyIou, createMust, createPeople } from '../../support/records';
 import { renderApp } from '../../support/renderApp';
 
 async function searchFor(query, data = FORMAT_1_DATA) {
@@ -166,4 +166,14 @@ describe('opening a result', () => {
       expect(screen.getByRole('button', { name: 'Clean gutters' })).toBeOnTheScreen();
     });
   });
+});
+
+it.each(['1,250', '$1,250.50', '1250.50'])('finds an IOU of 1250.5 by %p', async (query) => {
+  const ious = [createMoneyIou({ amount: 1250.5 })];
+  await renderApp({ data: { people: createPeople('A'), ious } });
+  await pressButton('Search');
+
+  await enterText('Search', query);
+
+  expect(screen.getByText('$1,250.50')).toBeOnTheScreen();
 });

@@ -1,0 +1,38 @@
+import { findRecord, type Identified } from './records';
+
+export interface FilterRules<Item, Filter> {
+  defaultFilter: Filter;
+  matchesFilter: (record: Item, filter: Filter) => boolean;
+  /** Returns the replacement for a `filter` that hides `savedRecord`. */
+  getFilterAfterSave: (filter: Filter, savedRecord: Item, previousRecord?: Item) => Filter;
+}
+
+/** Returns the one new record, else the one changed record. A restore has many, and returns none. */
+function findSavedRecord<Item extends Identified>(
+  previousRecords: readonly Item[],
+  records: readonly Item[],
+): Item | undefined {
+  const previousById = new Map(previousRecords.map((record) => [record.id, record]));
+  const changedRecords = records.filter((record) => record !== previousById.get(record.id));
+  // A new reminder can also change the notificationId of another one.
+  const newRecords = changedRecords.filter((record) => !previousById.has(record.id));
+  if (newRecords.length === 1) return newRecords[0];
+  return changedRecords.length === 1 ? changedRecords[0] : undefined;
+}
+
+/** Returns `filter`, unless the collection is empty or a save has hidden a new or listed record. */
+export function adjustFilter<Item extends Identified, Filter>(
+  rules: FilterRules<Item, Filter>,
+  filter: Filter,
+  previousRecords: readonly Item[],
+  records: readonly Item[],
+): Filter {
+  if (records.length === 0) return rules.defaultFilter;
+
+  const savedRecord = findSavedRecord(previousRecords, records);
+  if (!savedRecord || rules.matchesFilter(savedRecord, filter)) return filter;
+
+  const previousRecord = findRecord(previousRecords, savedRecord.id);
+  if (previousRecord && !rules.matchesFilter(previousRecord, filter)) return filter;
+  return rules.getFilterAfterSave(filter, savedRecord, previousRecord);
+}
