@@ -33,7 +33,7 @@ export function useEditorForm<Values, Input>({
   const showDialog = useDialog();
   const record = useRecord(collectionName, recordId);
   const isRecordDeleted = recordId !== undefined && !record;
-  const { form, isClosing, submitForm, closeForm } = useSaveForm<Values, Input>({
+  const { form, isClosingRef, submitForm, closeForm } = useSaveForm<Values, Input>({
     ...formOptions,
     onSave: (input) => (recordId === undefined ? onAdd(input) : onUpdate(recordId, input)),
   });
@@ -45,7 +45,11 @@ export function useEditorForm<Values, Input>({
     }, [isRecordDeleted, closeForm]),
   );
 
-  usePreventRemove(hasChanges && !isClosing, ({ data }) => {
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isClosingRef.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
     showDialog({
       title: t('form.discard.title'),
       message: t('form.discard.message'),

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
@@ -25,38 +25,39 @@ export function useSaveForm<Values, Input>({
   const navigation = useNavigation();
   const runSaveAction = useSaveAction();
   const [initialValues] = useState(defaultValues);
-  const [isClosing, setIsClosing] = useState(false);
+  // A ref, so that a successful submit closes the form without rendering it again.
+  const isClosingRef = useRef(false);
 
   const validator: z.ZodType<unknown, Values> = schema;
   const form = useForm({
     defaultValues: initialValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: validator },
-    onSubmit: ({ value }) => {
-      if (isClosing) return;
-      const input = schema.parse(value);
-      if (runSaveAction(() => onSave(input), getFeedback?.(input))) setIsClosing(true);
-    },
   });
 
-  // usePreventRemove reads the last rendered flag, so navigation waits for isClosing to render.
-  useEffect(() => {
-    if (!isClosing) return;
+  const closeForm = useCallback(() => {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
     Keyboard.dismiss();
     navigation.goBack();
-  }, [isClosing, navigation]);
+  }, [navigation]);
 
-  const closeForm = useCallback(() => setIsClosing(true), []);
-
-  const submitForm = async () => {
-    // Validating after a save would report the saved name as a duplicate.
-    if (isClosing) return;
+  const showFieldErrors = async () => {
     // handleSubmit stops at an existing error, which may be stale if the schema has changed.
     await form.validate('submit');
+    // After a submission attempt, each change revalidates the form.
     await form.handleSubmit();
   };
 
-  return { form, isClosing, submitForm, closeForm };
+  const submitForm = async () => {
+    // Validating after a save would report the saved name as a duplicate.
+    if (isClosingRef.current) return;
+    const { success, data: input } = schema.safeParse(form.state.values);
+    if (!success) await showFieldErrors();
+    else if (runSaveAction(() => onSave(input), getFeedback?.(input))) closeForm();
+  };
+
+  return { form, isClosingRef, submitForm, closeForm };
 }
 
 export type SaveForm<Values> = ReturnType<typeof useSaveForm<Values, unknown>>['form'];
