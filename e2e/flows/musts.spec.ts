@@ -1,9 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { dragElement } from '../support/gestures';
+import { dragElement, SWIPE_DISTANCE } from '../support/gestures';
 import { getControl, openPreview, pressButton, pressTab, test } from '../support/preview';
-
-const SWIPE_DISTANCE = 130;
 
 test.beforeEach(async ({ page }) => {
   await openPreview(page, { fixture: 'sample' });

@@ -1,21 +1,9 @@
 import { startDrag } from '../support/gestures';
-import {
-  enterText,
-  getControl,
-  openPreview,
-  pressButton,
-  pressTab,
-  test,
-} from '../support/preview';
+import { enterText, getControl, openTab, pressButton, pressTab, test } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
-async function openIous(page, options) {
-  await openPreview(page, options);
-  await pressTab(page, 'IOUs');
-}
-
 test('first IOU', async ({ page }) => {
-  await openIous(page);
+  await openTab(page, 'IOUs');
   await captureScreen(page, 'ious/empty');
   await pressButton(page, 'Add IOU');
   await captureScreen(page, 'ious/new');
@@ -38,7 +26,7 @@ test('first IOU', async ({ page }) => {
 
 for (const fixture of ['sample', 'longText']) {
   test(`IOU screens with the ${fixture} fixture`, async ({ page }) => {
-    await openIous(page, { fixture });
+    await openTab(page, 'IOUs', { fixture });
     await captureScreen(page, `ious/list-${fixture}`);
     await pressButton(page, /^Sam/);
     await captureScreen(page, `ious/detail-${fixture}`);
@@ -59,7 +47,7 @@ for (const fixture of ['sample', 'longText']) {
   });
 
   test(`item IOU with the ${fixture} fixture`, async ({ page }) => {
-    await openIous(page, { fixture });
+    await openTab(page, 'IOUs', { fixture });
     await page.mouse.move(195, 400);
     await page.mouse.wheel(0, 1000);
     await captureScreen(page, `ious/list-items-${fixture}`);
@@ -72,7 +60,7 @@ for (const fixture of ['sample', 'longText']) {
 }
 
 test('history sheets', async ({ page }) => {
-  await openIous(page, { fixture: 'sample' });
+  await openTab(page, 'IOUs', { fixture: 'sample' });
   await pressButton(page, /^Sam/);
   await pressButton(page, /^Paid back \$50/);
   await captureScreen(page, 'ious/edit-repayment');
@@ -90,7 +78,7 @@ test('history sheets', async ({ page }) => {
 });
 
 test('list states', async ({ page }) => {
-  await openIous(page, { fixture: 'sample' });
+  await openTab(page, 'IOUs', { fixture: 'sample' });
   await startDrag(getControl(page, 'button', /^Priya/), 110, 0);
   await captureScreen(page, 'ious/swipe');
   await page.mouse.up();
@@ -98,7 +86,7 @@ test('list states', async ({ page }) => {
 });
 
 test('hundreds of IOUs', async ({ page }) => {
-  await openIous(page, { fixture: 'large' });
+  await openTab(page, 'IOUs', { fixture: 'large' });
   await captureScreen(page, 'ious/list-large');
   await getControl(page, 'button', /\$\d/).first().click();
   await pressButton(page, /owes you$/);
@@ -106,7 +94,7 @@ test('hundreds of IOUs', async ({ page }) => {
 });
 
 test('failed saves', async ({ page }) => {
-  await openIous(page, { fixture: 'sample', storage: 'failing' });
+  await openTab(page, 'IOUs', { fixture: 'sample', storage: 'failing' });
   await pressButton(page, /^Priya/);
   await pressButton(page, 'Settle');
   await captureScreen(page, 'ious/settle-failed-save');

@@ -1,21 +1,9 @@
 import { startDrag } from '../support/gestures';
-import {
-  enterText,
-  getControl,
-  openPreview,
-  pressButton,
-  pressTab,
-  test,
-} from '../support/preview';
+import { enterText, getControl, openTab, pressButton, pressTab, test } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
-async function openMusts(page, options) {
-  await openPreview(page, options);
-  await pressTab(page, 'Musts');
-}
-
 test('first must', async ({ page }) => {
-  await openMusts(page);
+  await openTab(page, 'Musts');
   await captureScreen(page, 'musts/empty');
   await pressButton(page, 'Add must');
   await captureScreen(page, 'musts/new');
@@ -35,7 +23,7 @@ test('first must', async ({ page }) => {
 
 for (const fixture of ['sample', 'longText']) {
   test(`must screens with the ${fixture} fixture`, async ({ page }) => {
-    await openMusts(page, { fixture });
+    await openTab(page, 'Musts', { fixture });
     await captureScreen(page, `musts/list-${fixture}`);
     await pressButton(page, /^Piranesi/);
     await captureScreen(page, `musts/detail-${fixture}`);
@@ -47,7 +35,7 @@ for (const fixture of ['sample', 'longText']) {
   });
 
   test(`rating with the ${fixture} fixture`, async ({ page }) => {
-    await openMusts(page, { fixture });
+    await openTab(page, 'Musts', { fixture });
     await getControl(page, 'checkbox', /^Mark Piranesi/).click();
     await captureScreen(page, `musts/rating-empty-${fixture}`);
     await getControl(page, 'radio', '4 stars').click();
@@ -62,7 +50,7 @@ for (const fixture of ['sample', 'longText']) {
 }
 
 test('must list states', async ({ page }) => {
-  await openMusts(page, { fixture: 'sample' });
+  await openTab(page, 'Musts', { fixture: 'sample' });
   await getControl(page, 'combobox', /^Sort by/).selectOption('Recommender');
   await captureScreen(page, 'musts/list-by-recommender');
   await startDrag(getControl(page, 'button', /^Piranesi/), 110, 0);
@@ -70,12 +58,12 @@ test('must list states', async ({ page }) => {
 });
 
 test('hundreds of musts', async ({ page }) => {
-  await openMusts(page, { fixture: 'large' });
+  await openTab(page, 'Musts', { fixture: 'large' });
   await captureScreen(page, 'musts/list-large');
 });
 
 test('failed must saves', async ({ page }) => {
-  await openMusts(page, { fixture: 'sample', storage: 'failing' });
+  await openTab(page, 'Musts', { fixture: 'sample', storage: 'failing' });
   await getControl(page, 'checkbox', 'Mark Piranesi done').click();
   await pressButton(page, 'Mark done');
   await captureScreen(page, 'musts/rating-failed-save');

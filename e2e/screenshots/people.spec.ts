@@ -1,11 +1,4 @@
-import {
-  enterText,
-  getControl,
-  openPreview,
-  pressButton,
-  pressTab,
-  test,
-} from '../support/preview';
+import { enterText, getControl, openPreview, openTab, pressButton, test } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
 async function openPeople(page, options) {
@@ -15,8 +8,7 @@ async function openPeople(page, options) {
 }
 
 async function openMemberPicker(page, options) {
-  await openPreview(page, options);
-  await pressTab(page, 'Shouts');
+  await openTab(page, 'Shouts', options);
   await pressButton(page, 'Add group');
   await pressButton(page, 'Add people');
 }

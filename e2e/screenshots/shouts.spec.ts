@@ -1,20 +1,8 @@
-import {
-  enterText,
-  getControl,
-  openPreview,
-  pressButton,
-  pressTab,
-  test,
-} from '../support/preview';
+import { enterText, getControl, openTab, pressButton, test } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
-async function openShouts(page, options) {
-  await openPreview(page, options);
-  await pressTab(page, 'Shouts');
-}
-
 test('first shout group', async ({ page }) => {
-  await openShouts(page);
+  await openTab(page, 'Shouts');
   await captureScreen(page, 'shouts/empty');
   await pressButton(page, 'Add group');
   await captureScreen(page, 'shouts/new');
@@ -36,7 +24,7 @@ test('first shout group', async ({ page }) => {
 
 for (const fixture of ['sample', 'longText']) {
   test(`shout screens with the ${fixture} fixture`, async ({ page }) => {
-    await openShouts(page, { fixture });
+    await openTab(page, 'Shouts', { fixture });
     await captureScreen(page, `shouts/list-${fixture}`);
     await pressButton(page, /^Record shout for Friday coffee/);
     await enterText(page, 'Amount (optional)', '18.50');
@@ -54,7 +42,7 @@ for (const fixture of ['sample', 'longText']) {
 }
 
 test('recording a shout', async ({ page }) => {
-  await openShouts(page, { fixture: 'sample' });
+  await openTab(page, 'Shouts', { fixture: 'sample' });
   await pressButton(page, 'Record shout for Friday coffee');
   await enterText(page, 'Amount (optional)', '1.250');
   await pressButton(page, 'Save shout');
@@ -69,7 +57,7 @@ test('recording a shout', async ({ page }) => {
 });
 
 test('shout history', async ({ page }) => {
-  await openShouts(page, { fixture: 'sample' });
+  await openTab(page, 'Shouts', { fixture: 'sample' });
   await pressButton(page, /^Friday coffee/);
   await pressButton(page, /almond croissants/);
   await captureScreen(page, 'shouts/edit-entry');
@@ -78,7 +66,7 @@ test('shout history', async ({ page }) => {
 });
 
 test('a group of 20 with the longest text', async ({ page }) => {
-  await openShouts(page, { fixture: 'longText' });
+  await openTab(page, 'Shouts', { fixture: 'longText' });
   await pressButton(page, /^Friday coffee/);
   await page.mouse.wheel(0, 1500);
   await captureScreen(page, 'shouts/tally-longText');
@@ -88,7 +76,7 @@ test('a group of 20 with the longest text', async ({ page }) => {
 });
 
 test('a group of two with the longest text', async ({ page }) => {
-  await openShouts(page, { fixture: 'longText' });
+  await openTab(page, 'Shouts', { fixture: 'longText' });
   await pressButton(page, /^Dumpling club/);
   await pressButton(page, 'Record shout');
   await enterText(page, 'Amount (optional)', '999,999,999.99');
@@ -100,7 +88,7 @@ test('a group of two with the longest text', async ({ page }) => {
 });
 
 test('hundreds of shout groups', async ({ page }) => {
-  await openShouts(page, { fixture: 'large' });
+  await openTab(page, 'Shouts', { fixture: 'large' });
   await captureScreen(page, 'shouts/list-large');
   await getControl(page, 'button', /Next: /)
     .first()
@@ -109,7 +97,7 @@ test('hundreds of shout groups', async ({ page }) => {
 });
 
 test('failed shout saves', async ({ page }) => {
-  await openShouts(page, { fixture: 'sample', storage: 'failing' });
+  await openTab(page, 'Shouts', { fixture: 'sample', storage: 'failing' });
   await pressButton(page, /^Quiz night/);
   await pressButton(page, 'Record shout');
   await pressButton(page, 'Save shout');

@@ -1,20 +1,8 @@
-import {
-  enterText,
-  getControl,
-  openPreview,
-  pressButton,
-  pressTab,
-  test,
-} from '../support/preview';
+import { enterText, getControl, openTab, pressButton, test } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
-async function openTurns(page, options) {
-  await openPreview(page, options);
-  await pressTab(page, 'Turns');
-}
-
 test('first rotation', async ({ page }) => {
-  await openTurns(page);
+  await openTab(page, 'Turns');
   await captureScreen(page, 'turns/empty');
   await pressButton(page, 'Add rotation');
   await pressButton(page, 'Save');
@@ -36,7 +24,7 @@ test('first rotation', async ({ page }) => {
 
 for (const fixture of ['sample', 'longText']) {
   test(`rotation screens with the ${fixture} fixture`, async ({ page }) => {
-    await openTurns(page, { fixture });
+    await openTab(page, 'Turns', { fixture });
     await captureScreen(page, `turns/list-${fixture}`);
     await pressButton(page, /^Book club host/);
     await captureScreen(page, `turns/detail-${fixture}`);
@@ -52,7 +40,7 @@ for (const fixture of ['sample', 'longText']) {
 }
 
 test('circle of eight members with the longest names', async ({ page }) => {
-  await openTurns(page, { fixture: 'longText' });
+  await openTab(page, 'Turns', { fixture: 'longText' });
   await pressButton(page, /^Mark Bins out/);
   await getControl(page, 'button', 'Undo').waitFor({ state: 'hidden' });
   await pressButton(page, /^Bins out/);
@@ -60,14 +48,14 @@ test('circle of eight members with the longest names', async ({ page }) => {
 });
 
 test('history entry dialog', async ({ page }) => {
-  await openTurns(page, { fixture: 'sample' });
+  await openTab(page, 'Turns', { fixture: 'sample' });
   await pressButton(page, /^Book club host/);
   await pressButton(page, /^Mei skipped/);
   await captureScreen(page, 'turns/delete-entry-dialog');
 });
 
 test('hundreds of rotations', async ({ page }) => {
-  await openTurns(page, { fixture: 'large' });
+  await openTab(page, 'Turns', { fixture: 'large' });
   await captureScreen(page, 'turns/list-large');
   await getControl(page, 'button', /Up now/)
     .first()
@@ -76,7 +64,7 @@ test('hundreds of rotations', async ({ page }) => {
 });
 
 test('failed rotation saves', async ({ page }) => {
-  await openTurns(page, { fixture: 'sample', storage: 'failing' });
+  await openTab(page, 'Turns', { fixture: 'sample', storage: 'failing' });
   await pressButton(page, 'Mark Bins out done');
   await captureScreen(page, 'turns/done-failed-save');
   await pressButton(page, /^Drive to netball/);

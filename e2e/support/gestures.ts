@@ -1,3 +1,6 @@
+/** Exceeds the distance at which a row commits its swipe action. */
+export const SWIPE_DISTANCE = 130;
+
 const STEP_COUNT = 12;
 const STEP_DURATION_MS = 25;
 

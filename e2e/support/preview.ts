@@ -6,18 +6,18 @@ const START_TIME = new Date('2027-01-09T10:00:00+11:00');
 /** A test that fails on any console error, uncaught exception or request to another origin. */
 export const test = baseTest.extend({
   page: async ({ page, baseURL }, runTest) => {
-    const problems = [];
-    page.on('pageerror', (error) => problems.push(error.stack));
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack));
     page.on('console', (message) => {
-      if (message.type() === 'error') problems.push(message.text());
+      if (message.type() === 'error') errors.push(message.text());
     });
     page.on('request', (request) => {
       const isSameOrigin = new URL(request.url()).origin === new URL(baseURL).origin;
-      if (!isSameOrigin) problems.push(`Request to another origin: url=${request.url()}`);
+      if (!isSameOrigin) errors.push(`Request to another origin: url=${request.url()}`);
     });
     await page.clock.setSystemTime(START_TIME);
     await runTest(page);
-    expect(problems).toEqual([]);
+    expect(errors).toEqual([]);
   },
 });
 
@@ -38,6 +38,12 @@ export function pressButton(page, name) {
 
 export function pressTab(page, name) {
   return page.getByRole('tab', { name }).click();
+}
+
+/** Opens the preview with `options`, then the tab named `tabName`. */
+export async function openTab(page, tabName, options) {
+  await openPreview(page, options);
+  await pressTab(page, tabName);
 }
 
 export function enterText(page, label, text) {

@@ -1,5 +1,6 @@
 import type { AppData } from './appData';
-import { createIouEntries, type IouEntry, sortByCurrency } from './iouList';
+import { createIouEntries, type IouEntry } from './iouEntries';
+import { sortByCurrency } from './iouTotals';
 import { type Money, sumAmounts } from './money';
 import { groupRecords } from './records';
 import { calculateRemainder } from './repayments';

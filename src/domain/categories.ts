@@ -4,7 +4,7 @@ import type { AppData, Changes } from './appData';
 import { getRecord, removeRecord, replaceRecord } from './records';
 import { type Category, PALETTE_NAMES, type PaletteName } from './schemas/category';
 import { sortRecords } from './sorting';
-import { createUniqueNameSchema } from './text';
+import { createUniqueNameSchema } from './uniqueNames';
 
 /** Gray is reserved for uncategorised reminders. */
 export const CATEGORY_COLORS = PALETTE_NAMES.filter((name) => name !== 'gray');

@@ -1,6 +1,6 @@
 import { data as currencyRecords } from 'currency-codes';
 
-import { matchesQuery } from './text';
+import { matchesQuery } from './textFolding';
 
 interface Currency {
   code: string;

@@ -14,6 +14,11 @@ export function toIsoDate(instant: Date): string {
   return formatISO(instant, { representation: 'date' });
 }
 
+/** Returns the local calendar date of a stored ISO 8601 `instant`. */
+export function toLocalDate(instant: string): string {
+  return toIsoDate(new Date(instant));
+}
+
 /** Returns the instant of `date` at `time` in the local time zone. */
 export function toLocalInstant(date: string, time = '00:00'): Date {
   // A date-time string without an offset is parsed as local time; a date alone is parsed as UTC.

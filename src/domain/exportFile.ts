@@ -2,16 +2,12 @@ import { z } from 'zod';
 
 import { type AppData, appDataSchema, FORMAT_VERSION } from './appData';
 import { deriveLastDoneDates } from './completions';
-import { toIsoDate } from './dates';
 import { addRecordName, convertSchemaError, type ExportFileError } from './exportErrors';
+import { APP_ID, MAX_FILE_BYTES, parseJson } from './exportFormat';
 import { findIntegrityError } from './integrity';
 import { dateTimeSchema } from './schemas/fields';
 import { settingsSchema } from './schemas/settings';
 
-export const MAX_FILE_MEGABYTES = 25;
-export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
-
-const APP_ID = 'tallymate';
 /** Recognises part of an export whatever its key order. An empty file counts as one. */
 const PARTIAL_EXPORT = /^\s*$|"(tallymate|defaultNotifyTime|shoutGroups|musts)"/;
 
@@ -23,23 +19,9 @@ const headerSchema = z.object({
 });
 const dataSchema = appDataSchema.extend({ settings: settingsSchema.prefault({}) });
 
-export interface ExportFile {
-  name: string;
-  text: string;
-}
-
 export type ParseResult =
   | { success: true; data: AppData; exportedAt: string | null }
   | { success: false; error: ExportFileError };
-
-/** Returns undefined if `text` is not JSON. */
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 /** Returns undefined if `bytes` is not UTF-8. Drops a byte order mark. */
 function decodeText(bytes: Uint8Array): string | undefined {
@@ -49,32 +31,6 @@ function decodeText(bytes: Uint8Array): string | undefined {
   } catch {
     return undefined;
   }
-}
-
-/** The JSON has no indentation, which would count towards the size limit of a restore. */
-function serializeFile(values: object, now: Date): string {
-  const header = { app: APP_ID, formatVersion: FORMAT_VERSION, exportedAt: now.toISOString() };
-  return JSON.stringify({ ...header, ...values });
-}
-
-export function createExportFile(data: AppData, now: Date): ExportFile {
-  return { name: `${APP_ID}-${toIsoDate(now)}.json`, text: serializeFile(data, now) };
-}
-
-/**
- * Puts unvalidated stored values in the layout of an export, so that the file restores once it is
- * repaired. A value that is not JSON is kept as a string.
- */
-export function createRawExportFile(rawValues: ReadonlyMap<string, string>, now: Date): ExportFile {
-  const entries = Array.from(rawValues, ([key, text]) => [key, parseJson(text) ?? text] as const);
-  return {
-    name: `${APP_ID}-raw-${toIsoDate(now)}.json`,
-    text: serializeFile(Object.fromEntries(entries), now),
-  };
-}
-
-export function exceedsSizeLimit({ text }: ExportFile): boolean {
-  return new TextEncoder().encode(text).length > MAX_FILE_BYTES;
 }
 
 export function createFailure(error: ExportFileError): ParseResult {

@@ -7,7 +7,7 @@ import { findRecord, type Identified } from './records';
 import { sumRepayments } from './repayments';
 import { createPastDateSchema, currencySchema, dateSchema, noteSchema } from './schemas/fields';
 import { type Iou, IOU_DIRECTIONS, itemSchema, type Repayment } from './schemas/iou';
-import { compareDates } from './sorting';
+import { compareIsoStrings } from './sorting';
 import { withErrorCode } from './validation';
 
 type CommonFields = Pick<Iou, 'direction' | 'date' | 'dueDate' | 'notificationEnabled' | 'note'>;
@@ -42,7 +42,9 @@ function createPersonIdSchema({ getPeople, iou }: IouContext) {
 }
 
 function createIouDateSchema({ iou, repayments }: IouContext, today: string) {
-  const [firstRepaymentDate] = repayments.map((repayment) => repayment.date).sort(compareDates);
+  const [firstRepaymentDate] = repayments
+    .map((repayment) => repayment.date)
+    .sort(compareIsoStrings);
   // After a move to an earlier time zone, the saved date can be later than today.
   return createPastDateSchema(getLaterDate(today, iou?.date ?? today))
     .refine(

@@ -1,17 +1,18 @@
 import type { AppData } from './appData';
 import { normalizeInstant } from './dates';
 import { matchesMustFilter, type MustFilter } from './mustFilter';
+import { sortPeople } from './people';
 import type { Must } from './schemas/must';
 import type { Person } from './schemas/person';
 import type { SortOrders } from './schemas/settings';
-import { type Comparator, sortNewestFirst, sortRecords } from './sorting';
+import { type Comparator, sortNewestFirst } from './sorting';
 
 /** Orders by the recommender's name, then removed recommenders, then no recommender. */
 function createRecommenderComparator(
   people: readonly Person[],
   compareText: Comparator<string>,
 ): Comparator<Must> {
-  const sortedPeople = sortRecords(people, (first, second) => compareText(first.name, second.name));
+  const sortedPeople = sortPeople(people, compareText);
   const ranksByPersonId = new Map(sortedPeople.map((person, index) => [person.id, index]));
   const getRank = ({ recommenderId }: Must) => {
     if (recommenderId === null) return people.length + 1;

@@ -4,8 +4,8 @@ import { getPersonUsage, isPersonInUse } from './personUsage';
 import { findRecord, getRecord, removeRecord, replaceRecord } from './records';
 import type { Must } from './schemas/must';
 import { OWNER_ID, type Person } from './schemas/person';
-import { sortNewestFirst } from './sorting';
-import { createUniqueNameSchema, isSameName } from './text';
+import { type Comparator, sortNewestFirst, sortRecords } from './sorting';
+import { createUniqueNameSchema, isSameName } from './uniqueNames';
 import { withErrorCode } from './validation';
 
 /** `reservedNames` are the labels that the app shows in place of a name. */
@@ -18,6 +18,10 @@ export function createPersonNameSchema(
     (name) => reservedNames.every((reservedName) => !isSameName(reservedName, name)),
     withErrorCode('reservedName'),
   );
+}
+
+export function sortPeople(people: readonly Person[], compareText: Comparator<string>): Person[] {
+  return sortRecords(people, (first, second) => compareText(first.name, second.name));
 }
 
 export function isRemovedPerson(people: readonly Person[], personId: string): boolean {

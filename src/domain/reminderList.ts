@@ -4,7 +4,7 @@ import { groupRecords } from './records';
 import type { Category } from './schemas/category';
 import type { Reminder } from './schemas/reminder';
 import type { SortOrders } from './schemas/settings';
-import { type Comparator, compareDates } from './sorting';
+import { type Comparator, compareIsoStrings } from './sorting';
 
 interface ReminderGroup {
   /** Null for uncategorised reminders. */
@@ -23,10 +23,10 @@ function createReminderComparator(
       return compareTitles;
     case 'dueDate':
       return (first, second) =>
-        compareDates(first.nextDue, second.nextDue) || compareTitles(first, second);
+        compareIsoStrings(first.nextDue, second.nextDue) || compareTitles(first, second);
     case 'lastDone':
       return (first, second) =>
-        compareDates(second.lastDoneAt ?? '', first.lastDoneAt ?? '') ||
+        compareIsoStrings(second.lastDoneAt ?? '', first.lastDoneAt ?? '') ||
         compareTitles(first, second);
   }
 }

@@ -19,6 +19,10 @@ export function sumRepayments(repayments: readonly Repayment[]): number {
   return sumAmounts(repayments.map((repayment) => repayment.amount));
 }
 
+export function getRepaidAmount(repayments: readonly Repayment[], iouId: string): number {
+  return sumRepayments(getRepayments(repayments, iouId));
+}
+
 export function calculateRemainder(iou: MoneyIou, repaidAmount: number): Money {
   return { amount: subtractAmount(iou.amount, repaidAmount), currency: iou.currency };
 }
@@ -54,7 +58,7 @@ function applyRepayment(data: AppData, repayments: Repayment[], repayment: Repay
     throw new Error(`Cannot repay before the IOU: date=${repayment.date}, iou.date=${iou.date}`);
   }
 
-  const repaidAmount = sumRepayments(getRepayments(repayments, iou.id));
+  const repaidAmount = getRepaidAmount(repayments, iou.id);
   if (repaidAmount > iou.amount) {
     throw new Error(
       `Repayments exceed the IOU: repaidAmount=${repaidAmount}, amount=${iou.amount}`,

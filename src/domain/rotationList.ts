@@ -4,7 +4,7 @@ import { getCurrentMemberId } from './rotations';
 import { OWNER_ID } from './schemas/person';
 import type { Rotation, TurnEvent } from './schemas/rotation';
 import type { SortOrders } from './schemas/settings';
-import { type Comparator, compareDates } from './sorting';
+import { type Comparator, compareIsoStrings } from './sorting';
 
 interface RotationSummary {
   id: string;
@@ -45,7 +45,8 @@ export function listRotations(
   const compareNames: Comparator<RotationSummary> = (first, second) =>
     compareText(first.rotation.name, second.rotation.name);
   const compareActivity: Comparator<RotationSummary> = (first, second) =>
-    compareDates(second.latestActivityAt, first.latestActivityAt) || compareNames(first, second);
+    compareIsoStrings(second.latestActivityAt, first.latestActivityAt) ||
+    compareNames(first, second);
 
   return summarizeRotations(rotations, turnEvents).sort(
     sortOrder === 'name' ? compareNames : compareActivity,

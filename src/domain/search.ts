@@ -1,6 +1,6 @@
 import { groupRecords } from './records';
 import type { SearchEntry, SearchNote } from './searchIndex';
-import { getQueryTerms } from './text';
+import { getQueryTerms } from './textFolding';
 
 export type SearchSection = SearchEntry['section'];
 

@@ -1,4 +1,4 @@
-import { foldText } from './text';
+import { foldText } from './textFolding';
 
 export interface TextSegment {
   text: string;

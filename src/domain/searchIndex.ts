@@ -7,7 +7,7 @@ import type { Person } from './schemas/person';
 import type { Reminder } from './schemas/reminder';
 import type { Rotation } from './schemas/rotation';
 import type { ShoutGroup } from './schemas/shout';
-import { foldText } from './text';
+import { foldText } from './textFolding';
 
 type MoneyFormatter = (money: Money) => string;
 

@@ -4,7 +4,7 @@ import { OWNER_ID } from './schemas/person';
 import type { SortOrders } from './schemas/settings';
 import type { Shout, ShoutGroup } from './schemas/shout';
 import { getNextPayerId, getShoutQueue } from './shouts';
-import { type Comparator, compareDates } from './sorting';
+import { type Comparator, compareIsoStrings } from './sorting';
 
 export interface ShoutGroupSummary {
   id: string;
@@ -34,7 +34,7 @@ function createSummaryComparator(
       return compareNames;
     case 'latestShout':
       return (first, second) =>
-        compareDates(second.latestShout?.date ?? '', first.latestShout?.date ?? '') ||
+        compareIsoStrings(second.latestShout?.date ?? '', first.latestShout?.date ?? '') ||
         compareNames(first, second);
   }
 }

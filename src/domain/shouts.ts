@@ -6,7 +6,7 @@ import { createAmountInputSchema } from './money';
 import { getRecord, removeRecord, replaceRecord } from './records';
 import { createPastDateSchema, currencySchema, idSchema, noteSchema } from './schemas/fields';
 import type { Shout } from './schemas/shout';
-import { compareDates, sortNewestFirst } from './sorting';
+import { compareIsoStrings, sortNewestFirst } from './sorting';
 
 export type ShoutInput = Omit<Shout, 'id' | 'groupId'>;
 export type ShoutFormValues = z.input<ReturnType<typeof createShoutInputSchema>>;
@@ -34,7 +34,7 @@ function compareShoutDates(firstDates: readonly string[], secondDates: readonly 
   const firstHistory = sortNewestFirst(firstDates, (date) => date);
   const secondHistory = sortNewestFirst(secondDates, (date) => date);
   for (const [index, firstDate] of firstHistory.entries()) {
-    const order = compareDates(firstDate, secondHistory[index] ?? '');
+    const order = compareIsoStrings(firstDate, secondHistory[index] ?? '');
     if (order !== 0) return order;
   }
   return firstHistory.length - secondHistory.length;
@@ -59,7 +59,7 @@ export function getShoutQueue(
   }))
     .sort(
       (first, second) =>
-        compareDates(first.latestDate, second.latestDate) ||
+        compareIsoStrings(first.latestDate, second.latestDate) ||
         compareShoutDates(first.dates, second.dates),
     )
     .map(({ memberId }) => memberId);

@@ -6,8 +6,8 @@ export function createTextComparator(languageTag: string): Comparator<string> {
   return (first, second) => collator.compare(first, second);
 }
 
-/** Orders ISO dates from earliest to latest. An empty string precedes every date. */
-export function compareDates(first: string, second: string): number {
+/** Orders ISO dates or normalised instants, earliest first. An empty string precedes them all. */
+export function compareIsoStrings(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
@@ -20,7 +20,7 @@ export function sortRecords<T>(records: readonly T[], comparator: Comparator<T>)
 export function sortNewestFirst<T>(records: readonly T[], getDate: (record: T) => string): T[] {
   return records
     .map((record) => ({ record, date: getDate(record) }))
-    .sort((first, second) => compareDates(first.date, second.date))
+    .sort((first, second) => compareIsoStrings(first.date, second.date))
     .map(({ record }) => record)
     .reverse();
 }

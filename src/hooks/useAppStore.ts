@@ -2,6 +2,7 @@ import { createContext, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { AppData } from '@/domain/appData';
+import type { SectionName, SortOrders } from '@/domain/schemas/settings';
 import type { AppState } from '@/store/appState';
 import type { Actions, AppStore } from '@/store/appStore';
 
@@ -28,6 +29,10 @@ export function useDataSnapshot(): AppData {
   const store = useAppStore();
   const [data] = useState(() => store.getState().data);
   return data;
+}
+
+export function useSortOrder<Section extends SectionName>(section: Section): SortOrders[Section] {
+  return useAppState((state) => state.data.settings.sortOrders[section]);
 }
 
 export function useToday(): string {

@@ -36,3 +36,18 @@ export function useDeleteConfirmation() {
     [runSaveAction, showDialog, t],
   );
 }
+
+type NamedDeletionOptions = Pick<DeletionOptions, 'message' | 'onDelete'> & { name: string };
+
+/** The form of useDeleteConfirmation whose title and Undo message quote the record's `name`. */
+export function useNamedDeleteConfirmation() {
+  const { t } = useTranslation();
+  const confirmDeletion = useDeleteConfirmation();
+
+  return ({ name, ...options }: NamedDeletionOptions) =>
+    confirmDeletion({
+      ...options,
+      title: t('common.deleteTitle', { name }),
+      undoMessage: t('common.deleted', { name }),
+    });
+}

@@ -4,13 +4,30 @@ import type { RootStackParamList } from './routes';
 
 export type RootNavigation = NavigationContainerRef<RootStackParamList>;
 
-/** Matches the name of every editor and sheet in RootStackParamList. */
-const DRAFT_ROUTE_PATTERN = /(Edit|Sheet)$/;
+/** Every editor and sheet. */
+const DRAFT_ROUTE_NAMES: readonly string[] = [
+  'CategoryEdit',
+  'IouEdit',
+  'MustEdit',
+  'ReminderEdit',
+  'RotationEdit',
+  'ShoutGroupEdit',
+  'CategoryPickerSheet',
+  'CompletionSheet',
+  'CurrentMemberSheet',
+  'PersonPickerSheet',
+  'PersonSheet',
+  'PostponeSheet',
+  'RatingSheet',
+  'RepaymentSheet',
+  'SettledDateSheet',
+  'ShoutSheet',
+] satisfies (keyof RootStackParamList)[];
 
 /** Tests the whole stack, because an editor keeps its draft below a screen such as Categories. */
 export function hasOpenDraft(navigation: RootNavigation): boolean {
   const routes = navigation.getRootState()?.routes ?? [];
-  return routes.some((route) => DRAFT_ROUTE_PATTERN.test(route.name));
+  return routes.some((route) => DRAFT_ROUTE_NAMES.includes(route.name));
 }
 
 export function isStackAtRoot(navigation: RootNavigation): boolean {

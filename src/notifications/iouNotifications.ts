@@ -1,9 +1,9 @@
 import type { AppData } from '@/domain/appData';
 import { toLocalInstant } from '@/domain/dates';
 import { findRecord } from '@/domain/records';
-import { calculateRemainder, getRepayments, sumRepayments } from '@/domain/repayments';
+import { calculateRemainder, getRepaidAmount } from '@/domain/repayments';
 import type { Iou } from '@/domain/schemas/iou';
-import { compareDates, sortRecords } from '@/domain/sorting';
+import { compareIsoStrings, sortRecords } from '@/domain/sorting';
 import { i18n } from '@/i18n';
 
 import { createNotificationId } from './notificationIds';
@@ -16,7 +16,7 @@ function formatIouContent(iou: Iou, { people, repayments }: AppData, { formatter
   if (iou.kind === 'item') {
     return { title: iou.item, body: i18n.t(`notifications.iou.item.${iou.direction}`, { name }) };
   }
-  const repaidAmount = sumRepayments(getRepayments(repayments, iou.id));
+  const repaidAmount = getRepaidAmount(repayments, iou.id);
   const amount = formatters.formatMoney(calculateRemainder(iou, repaidAmount));
   return {
     title: i18n.t(`notifications.iou.money.${iou.direction}`, { name, amount }),
@@ -35,7 +35,9 @@ export function planIouNotifications(
     .filter(isNotifyingIou)
     .filter((iou) => isInFuture(iou.dueDate, defaultNotifyTime, context));
 
-  return sortRecords(upcomingIous, (first, second) => compareDates(first.dueDate, second.dueDate))
+  return sortRecords(upcomingIous, (first, second) =>
+    compareIsoStrings(first.dueDate, second.dueDate),
+  )
     .slice(0, maxCount)
     .map((iou) => ({
       id: createNotificationId('iou', iou.id),

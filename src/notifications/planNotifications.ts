@@ -1,7 +1,7 @@
 import type { AppData } from '@/domain/appData';
 import { toIsoDate } from '@/domain/dates';
 import type { Reminder } from '@/domain/schemas/reminder';
-import { compareDates, sortRecords } from '@/domain/sorting';
+import { compareIsoStrings, sortRecords } from '@/domain/sorting';
 import type { Formatters } from '@/i18n/formatters';
 
 import { planFollowUps } from './followUpNotifications';
@@ -18,7 +18,8 @@ export const PLAN_INPUT_KEYS = ['reminders', 'ious', 'repayments', 'people', 'se
 
 function compareDueTimes(first: Reminder, second: Reminder): number {
   return (
-    compareDates(first.nextDue, second.nextDue) || compareDates(first.notifyTime, second.notifyTime)
+    compareIsoStrings(first.nextDue, second.nextDue) ||
+    compareIsoStrings(first.notifyTime, second.notifyTime)
   );
 }
 

@@ -1,10 +1,6 @@
 import { type AppData, createEmptyData } from '@/domain/appData';
-import {
-  createFailure,
-  MAX_FILE_BYTES,
-  parseExportFile,
-  type ParseResult,
-} from '@/domain/exportFile';
+import { createFailure, parseExportFile, type ParseResult } from '@/domain/exportFile';
+import { MAX_FILE_BYTES } from '@/domain/exportFormat';
 import type { PickedFile } from '@/services/fileService';
 import { saveAllData } from '@/storage/saveData';
 

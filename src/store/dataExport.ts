@@ -4,7 +4,7 @@ import {
   createRawExportFile,
   exceedsSizeLimit,
   type ExportFile,
-} from '@/domain/exportFile';
+} from '@/domain/exportSerialization';
 import type { KeyValueStore } from '@/storage/keyValueStore';
 import { readRawValues } from '@/storage/loadData';
 
@@ -41,6 +41,21 @@ function writeExportFile({ store, storage, files, commitChanges }: ActionContext
   return { ...file, uri };
 }
 
+async function exportData(context: ActionContext): Promise<ExportError | null> {
+  let file: WrittenFile;
+  try {
+    file = writeExportFile(context);
+  } catch {
+    return 'writeFailed';
+  }
+  try {
+    await context.files.shareFile(file.uri);
+  } catch {
+    return 'shareFailed';
+  }
+  return exceedsSizeLimit(file) ? 'tooLarge' : null;
+}
+
 /** The action exports the data, or the raw stored values if they are unreadable. It never rejects. */
 export function createExportAction(context: ActionContext) {
   let isExporting = false;
@@ -49,13 +64,8 @@ export function createExportAction(context: ActionContext) {
     // A second share sheet cannot open while one is showing.
     if (isExporting) return null;
     isExporting = true;
-    let file: WrittenFile | undefined;
     try {
-      file = writeExportFile(context);
-      await context.files.shareFile(file.uri);
-      return exceedsSizeLimit(file) ? 'tooLarge' : null;
-    } catch {
-      return file ? 'shareFailed' : 'writeFailed';
+      return await exportData(context);
     } finally {
       isExporting = false;
     }

@@ -18,12 +18,7 @@ import type { ActionContext } from './actionContext';
 
 export function createIouActions({ store, getData, commitChanges, createId }: ActionContext) {
   return {
-    /** Returns the id of the new IOU. */
-    addIou: (input: IouInput): string => {
-      const iouId = createId();
-      commitChanges(addIou(getData(), input, iouId));
-      return iouId;
-    },
+    addIou: (input: IouInput) => commitChanges(addIou(getData(), input, createId())),
     updateIou: (iouId: string, input: IouInput) =>
       commitChanges(updateIou(getData(), iouId, input)),
     deleteIou: (iouId: string) => commitChanges(deleteIou(getData(), iouId)),

@@ -23,7 +23,7 @@ describe('check 7: IOU settle', () => {
 });
 
 describe('check 8: money validation', () => {
-  it('refuses the amount 0 with an error at the amount field', async () => {
+  it('rejects the amount 0 with an error at the amount field', async () => {
     const app = await renderIous();
     await pressButton('Add IOU');
     await enterText('Amount', '0');

@@ -48,7 +48,7 @@ describe('check 2: month-end clamp', () => {
 });
 
 describe('check 3: completion date limit', () => {
-  it('refuses a completion dated tomorrow', async () => {
+  it('rejects a completion dated tomorrow', async () => {
     const app = await renderApp({
       now: '2027-03-10T15:00',
       data: { reminders: [createReminder()] },

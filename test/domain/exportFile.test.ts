@@ -1,10 +1,7 @@
 import { COLLECTION_NAMES } from '@/domain/appData';
-import {
-  createExportFile,
-  createRawExportFile,
-  MAX_FILE_BYTES,
-  parseExportFile,
-} from '@/domain/exportFile';
+import { parseExportFile } from '@/domain/exportFile';
+import { MAX_FILE_BYTES } from '@/domain/exportFormat';
+import { createExportFile, createRawExportFile } from '@/domain/exportSerialization';
 
 import { generateData, LARGE_SCALE } from '../../dev/fixtures/generatedData';
 import { editExport, FORMAT_1_DATA, FORMAT_1_TEXT } from '../fixtures/exportFixture';
@@ -134,11 +131,11 @@ describe('parseExportFile with an invalid file', () => {
     ['an empty file', 'damaged', ''],
     ['a missing format version', 'damaged', editExport((file) => delete file.formatVersion)],
     ['a newer format with other keys', 'newerFormat', '{"app":"tallymate","formatVersion":2}'],
-  ])('refuses %s as %s', (_, code, text) => {
+  ])('rejects %s as %s', (_, code, text) => {
     expect(parseText(text)).toEqual({ success: false, error: { code } });
   });
 
-  it('refuses a file that is truncated at any byte after the app name as damaged', () => {
+  it('rejects a file that is truncated at any byte after the app name as damaged', () => {
     const bytes = Buffer.from(createExportFile(FORMAT_1_DATA, NOW).text);
     const errorCodes = new Set();
 
@@ -149,17 +146,17 @@ describe('parseExportFile with an invalid file', () => {
     expect([...errorCodes]).toEqual(['damaged']);
   });
 
-  it('refuses Latin-1 text instead of replacing its accented letters', () => {
+  it('rejects Latin-1 text instead of replacing its accented letters', () => {
     expect(parseExportFile(Buffer.from(FORMAT_1_TEXT, 'latin1')).error).toEqual({
       code: 'notUtf8',
     });
   });
 
-  it('refuses a file above the maximum size', () => {
+  it('rejects a file above the maximum size', () => {
     expect(parseExportFile(new Uint8Array(MAX_FILE_BYTES + 1)).error).toEqual({ code: 'tooLarge' });
   });
 
-  it.each(COLLECTION_NAMES)('refuses a file without %s', (collection) => {
+  it.each(COLLECTION_NAMES)('rejects a file without %s', (collection) => {
     const text = editExport((file) => delete file[collection]);
 
     expect(parseText(text).error).toEqual({ code: 'missingCollection', collection });

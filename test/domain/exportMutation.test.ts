@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { appDataSchema } from '@/domain/appData';
 import { parseExportFile } from '@/domain/exportFile';
-import { dataRefusals } from '@/i18n/en/dataRefusals';
+import { restoreErrors } from '@/i18n/en/restoreErrors';
 
 import { editExport, FORMAT_1_TEXT } from '../fixtures/exportFixture';
 
@@ -20,7 +20,7 @@ function listPaths(value) {
 function expectValidDataOrKnownError(bytes) {
   const result = parseExportFile(bytes);
   if (result.success) expect(appDataSchema.parse(result.data)).toEqual(result.data);
-  else expect(dataRefusals.causes).toHaveProperty(result.error.code);
+  else expect(restoreErrors.causes).toHaveProperty(result.error.code);
 }
 
 describe('parseExportFile', () => {

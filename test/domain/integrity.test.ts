@@ -22,7 +22,7 @@ function createRepaidData(iou, amounts) {
 }
 
 describe('ids', () => {
-  it.each(COLLECTION_NAMES)('refuses a duplicate id in %s', (collection) => {
+  it.each(COLLECTION_NAMES)('rejects a duplicate id in %s', (collection) => {
     const error = findErrorAfterEdit((data) => data[collection].push(data[collection][0]));
 
     expect(error).toEqual({
@@ -49,7 +49,7 @@ describe('references', () => {
     ['ious', 'personId', 'missing'],
     ['ious', 'personId', 'owner'],
     ['repayments', 'iouId', 'missing'],
-  ])('refuses %s.%s = %p', (collection, field, value) => {
+  ])('rejects %s.%s = %p', (collection, field, value) => {
     const error = findErrorAfterEdit((data) => (data[collection][0][field] = value));
 
     expect(error).toEqual({ code: 'missingReference', collection, index: 0, field });
@@ -66,14 +66,14 @@ describe('references', () => {
 });
 
 describe('repayments', () => {
-  it('refuses a repayment of an item', () => {
+  it('rejects a repayment of an item', () => {
     expect(findIntegrityError(createRepaidData(createItemIou(), [5])).code).toBe('repaymentOnItem');
   });
 
   it.each([
     ['equal', [0.7, 0.1]],
     ['exceed', [0.7, 0.11]],
-  ])('refuses repayments that %s the amount', (_, amounts) => {
+  ])('rejects repayments that %s the amount', (_, amounts) => {
     const data = createRepaidData(createMoneyIou({ amount: 0.8 }), amounts);
 
     expect(findIntegrityError(data).code).toBe('repaymentsTooLarge');

@@ -1,4 +1,6 @@
-import { countOpenIous, createIouEntries, listIous, sumRemainders } from '@/domain/iouList';
+import { createIouEntries } from '@/domain/iouEntries';
+import { listIous } from '@/domain/iouList';
+import { countOpenIous, sumRemainders } from '@/domain/iouTotals';
 import { createTextComparator } from '@/domain/sorting';
 
 import {

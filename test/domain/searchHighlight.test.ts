@@ -1,5 +1,5 @@
 import { highlightExcerpt, highlightText } from '@/domain/searchHighlight';
-import { getQueryTerms } from '@/domain/text';
+import { getQueryTerms } from '@/domain/textFolding';
 
 function formatSegments(segments) {
   return segments.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');

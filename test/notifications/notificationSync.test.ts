@@ -111,7 +111,7 @@ it('reconciles when the date changes', async () => {
   expect(await getDueFireTimes(notifier)).toEqual([]);
 });
 
-it('schedules refused notifications once permission is granted', async () => {
+it('schedules rejected notifications once permission is granted', async () => {
   const { actions, notifier } = await launchSync({ permissionStatus: 'denied' });
   notifier.shouldFail = true;
   actions.addReminder(createReminderInput());

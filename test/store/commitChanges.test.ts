@@ -30,14 +30,14 @@ it('leaves the state unchanged if a write fails', () => {
   expect(getData()).toBe(previousData);
 });
 
-it('refuses a record that would fail validation at load', () => {
+it('rejects a record that would fail validation at load', () => {
   const { actions, storage } = createTestStore({ reminders: [createReminder()] });
 
   expect(() => actions.postponeReminder('gutters', '10000-01-01')).toThrow('nextDue');
   expect(loadData(storage).success).toBe(true);
 });
 
-it('refuses to overwrite unreadable data', () => {
+it('rejects to overwrite unreadable data', () => {
   const services = createFakeServices({});
   services.storage.set('people', '[{"name":');
 

@@ -1,5 +1,5 @@
 import { DATA_KEYS } from '@/domain/appData';
-import { MAX_FILE_BYTES } from '@/domain/exportFile';
+import { MAX_FILE_BYTES } from '@/domain/exportFormat';
 import { loadData } from '@/storage/loadData';
 import { createAppStore } from '@/store/appStore';
 
@@ -24,7 +24,7 @@ describe('pickExportFile', () => {
     expect(getData()).toEqual(PREVIOUS_DATA);
   });
 
-  it('refuses a file above the maximum size without reading it', async () => {
+  it('rejects a file above the maximum size without reading it', async () => {
     const { actions, files } = createTestStore();
     files.setPickedText(FORMAT_1_TEXT);
     Object.assign(files.pickedFile, { byteCount: MAX_FILE_BYTES + 1, readBytes: jest.fn() });

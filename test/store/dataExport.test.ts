@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from '@/domain/exportFile';
+import { MAX_FILE_BYTES } from '@/domain/exportFormat';
 import { MAX_NOTE_LENGTH } from '@/domain/schemas/fields';
 import { loadData } from '@/storage/loadData';
 import { createAppStore } from '@/store/appStore';

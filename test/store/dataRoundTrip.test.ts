@@ -8,16 +8,16 @@ import { createTestStore } from '../support/testStore';
 
 const SCALE = 0.05;
 
-const anyText = fc
+const textArbitrary = fc
   .string({ unit: 'binary', maxLength: 20 })
   .map((text) => text.trim())
   .filter((text) => text !== '');
 
-const anyData = fc
+const dataArbitrary = fc
   .record({
     seed: fc.integer({ min: 1, max: 1_000_000 }),
-    name: anyText,
-    note: fc.oneof(anyText, fc.json({ maxDepth: 0 })),
+    name: textArbitrary,
+    note: fc.oneof(textArbitrary, fc.json({ maxDepth: 0 })),
     hundredths: fc.integer({ min: 1, max: MAX_AMOUNT * 100 }),
   })
   .map(({ seed, name, note, hundredths }) => {
@@ -30,7 +30,7 @@ const anyData = fc
   });
 
 it('restores on another phone the same data that was exported', async () => {
-  const property = fc.asyncProperty(anyData, async (data) => {
+  const property = fc.asyncProperty(dataArbitrary, async (data) => {
     const source = createTestStore(data);
     const target = createTestStore();
 

@@ -18,7 +18,7 @@ import { usePickerToggle } from './usePickerToggle';
 const MAX_LARGE_AMOUNT_LENGTH = 6;
 
 interface Props {
-  amountField: FormField<string>;
+  field: FormField<string>;
   label: string;
   currency: string;
   /** Omitted if the currency is locked. */
@@ -29,7 +29,7 @@ interface Props {
 }
 
 export function AmountField({
-  amountField,
+  field,
   label,
   currency,
   onCurrencyChange,
@@ -39,8 +39,8 @@ export function AmountField({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isOpen, togglePicker } = usePickerToggle();
-  const issue = getFieldIssue(amountField);
-  const amountText = amountField.state.value;
+  const issue = getFieldIssue(field);
+  const amountText = field.state.value;
   const inputProps = { inputMode: 'decimal', placeholder: '0', autoFocus } as const;
 
   const selectCurrency = (code: string) => {
@@ -68,7 +68,7 @@ export function AmountField({
   return (
     <View>
       {variant === 'box' ? (
-        <TextField {...inputProps} field={amountField} label={label} trailing={currencyButton} />
+        <TextField {...inputProps} field={field} label={label} trailing={currencyButton} />
       ) : (
         <>
           <View style={[styles.titleRow, issue && styles.invalidTitleRow]}>
@@ -77,7 +77,7 @@ export function AmountField({
               aria-label={label}
               variant={amountText.length > MAX_LARGE_AMOUNT_LENGTH ? 'hero' : 'amount'}
               value={amountText}
-              onChangeText={amountField.handleChange}
+              onChangeText={field.handleChange}
               style={styles.titleInput}
             />
             {currencyButton}

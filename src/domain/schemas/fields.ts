@@ -36,9 +36,9 @@ export function createPastDateSchema(today: string) {
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 export const amountSchema = z
   .number()
-  .positive(withErrorCode('amountNotPositive'))
-  .max(MAX_AMOUNT, withErrorCode('amountTooLarge'))
-  .refine((amount) => Math.round(amount * 100) / 100 === amount, withErrorCode('amountTooPrecise'));
+  .positive()
+  .max(MAX_AMOUNT)
+  .refine((amount) => Math.round(amount * 100) / 100 === amount);
 
 export const memberIdsSchema = z
   .array(idSchema)

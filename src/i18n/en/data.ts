@@ -1,4 +1,4 @@
-import { dataRefusals } from './dataRefusals';
+import { restoreErrors } from './restoreErrors';
 
 export const data = {
   heading: 'Your data',
@@ -58,7 +58,7 @@ export const data = {
     },
     done: 'Your data is restored',
   },
-  refusals: dataRefusals,
+  restoreErrors,
   deleteAll: {
     label: 'Delete all data',
     title: 'Delete all data?',

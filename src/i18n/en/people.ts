@@ -31,7 +31,6 @@ export const people = {
   detail: {
     memberships: 'Shouts and turns',
     recommendations: 'Recommended',
-    addIou: 'Add IOU',
     emptyTitle: 'All square',
     emptyMessage: 'Their open IOUs, shout groups, rotations and recommendations will show here.',
   },

@@ -1,5 +1,4 @@
 export const search = {
-  people: 'People',
   initial: {
     title: 'Search everything',
     message: 'Find titles, names and notes in your reminders, shouts, turns, IOUs and musts.',

@@ -45,7 +45,7 @@ export const shouts = {
     notePlaceholder: 'Where, or what for',
     save: 'Save shout',
     saved: 'Shout saved. {{name}} is next',
-    savedWithOwnerNext: 'Shout saved. You’re next',
+    saved_owner: 'Shout saved. You’re next',
     updated: 'Shout updated',
     deleteTitle: 'Delete this shout?',
     deleteMessage:

@@ -9,7 +9,7 @@ import { EditorScreen } from '@/components/layout/EditorScreen';
 import { createCategoryInputSchema, suggestCategoryColor } from '@/domain/categories';
 import type { Category } from '@/domain/schemas/category';
 import { useActions, useData } from '@/hooks/useAppStore';
-import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useNamedDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useRecord } from '@/hooks/useRecord';
 import { sendPickerResult } from '@/navigation/pickerResults';
@@ -23,7 +23,7 @@ export function CategoryEditScreen({ route }: ScreenProps<'CategoryEdit'>) {
   const { categoryId, pickerId } = route.params;
   const { t } = useTranslation();
   const { addCategory, updateCategory, deleteCategory } = useActions();
-  const confirmDeletion = useDeleteConfirmation();
+  const confirmDeletion = useNamedDeleteConfirmation();
   const categories = useData('categories');
   const reminders = useData('reminders');
   const category = useRecord('categories', categoryId);
@@ -43,11 +43,10 @@ export function CategoryEditScreen({ route }: ScreenProps<'CategoryEdit'>) {
 
   const confirmCategoryDeletion = ({ id, name }: Category) =>
     confirmDeletion({
-      title: t('common.deleteTitle', { name }),
+      name,
       message: t('categories.deleteMessage', {
         count: reminders.filter((reminder) => reminder.categoryId === id).length,
       }),
-      undoMessage: t('common.deleted', { name }),
       onDelete: () => deleteCategory(id),
     });
 

@@ -6,14 +6,14 @@ import { useDialog } from '@/hooks/useDialog';
 import { useSaveAction } from '@/hooks/useSaveAction';
 
 import { ExportRow } from './ExportRow';
-import { useHasDataToLose } from './useHasDataToLose';
+import { useHasStoredData } from './useHasStoredData';
 
 export function DeleteAllRow({ label, subtitle }: { label: string; subtitle?: string }) {
   const { t } = useTranslation();
   const { deleteAllData, showToast } = useActions();
   const showDialog = useDialog();
   const runSaveAction = useSaveAction();
-  const hasDataToLose = useHasDataToLose();
+  const hasStoredData = useHasStoredData();
 
   const runDeletion = () => {
     if (runSaveAction(deleteAllData))
@@ -24,7 +24,7 @@ export function DeleteAllRow({ label, subtitle }: { label: string; subtitle?: st
     showDialog({
       title: t('data.deleteAll.title'),
       message: t('data.deleteAll.message'),
-      content: hasDataToLose && <ExportRow label={t('data.export.firstLabel')} />,
+      content: hasStoredData && <ExportRow label={t('data.export.firstLabel')} />,
       actions: [
         { label: t('data.deleteAll.submit'), variant: 'destructive', onPress: runDeletion },
       ],

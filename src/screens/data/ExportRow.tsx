@@ -4,8 +4,8 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
 import { Notice } from '@/components/Notice';
-import { toIsoDate } from '@/domain/dates';
-import { MAX_FILE_MEGABYTES } from '@/domain/exportFile';
+import { toLocalDate } from '@/domain/dates';
+import { MAX_FILE_MEGABYTES } from '@/domain/exportFormat';
 import { useActions, useAppState, useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
@@ -18,7 +18,7 @@ function useExportStatus(): string {
 
   if (loadError) return t('data.export.rawHint');
   if (lastExportedAt === null) return t('data.export.neverMade');
-  const date = toIsoDate(new Date(lastExportedAt));
+  const date = toLocalDate(lastExportedAt);
   return t('data.export.lastMade', { date: formatDatePhrase(date) });
 }
 

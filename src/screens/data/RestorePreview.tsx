@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PageHeading } from '@/components/Heading';
 import { Notice } from '@/components/Notice';
 import type { AppData } from '@/domain/appData';
-import { toIsoDate } from '@/domain/dates';
+import { toLocalDate } from '@/domain/dates';
 import { useAppState, useDataSnapshot } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
@@ -14,10 +14,10 @@ import { RecordCountTable } from './RecordCountTable';
 
 interface Props {
   file: { fileName: string; exportedAt: string | null; data: AppData };
-  hasDataToLose: boolean;
+  hasStoredData: boolean;
 }
 
-export function RestorePreview({ file: { fileName, exportedAt, data }, hasDataToLose }: Props) {
+export function RestorePreview({ file: { fileName, exportedAt, data }, hasStoredData }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const currentData = useDataSnapshot();
@@ -25,17 +25,17 @@ export function RestorePreview({ file: { fileName, exportedAt, data }, hasDataTo
   const fileTitle =
     exportedAt === null
       ? t('data.restore.ready')
-      : t('data.restore.made', { date: formatDate(toIsoDate(new Date(exportedAt)), 'long') });
+      : t('data.restore.made', { date: formatDate(toLocalDate(exportedAt), 'long') });
 
   return (
     <>
       <PageHeading
         title={t('data.restore.title')}
-        subtitle={t(hasDataToLose ? 'data.restore.replacesAll' : 'data.restore.replacesNothing')}
+        subtitle={t(hasStoredData ? 'data.restore.replacesAll' : 'data.restore.replacesNothing')}
       />
       <View style={styles.file}>
         <Notice tone="mint" icon="file-check-outline" title={fileTitle} message={fileName} />
-        {hasDataToLose && <ExportRow label={t('data.export.currentLabel')} />}
+        {hasStoredData && <ExportRow label={t('data.export.currentLabel')} />}
       </View>
       <RecordCountTable currentData={loadError ? null : currentData} fileData={data} />
     </>

@@ -10,8 +10,8 @@ import { useDialog } from '@/hooks/useDialog';
 import { useSaveAction } from '@/hooks/useSaveAction';
 
 import { RestorePreview } from './RestorePreview';
-import { RestoreIntro, RestoreProgress, RestoreRefusal } from './RestoreStates';
-import { useHasDataToLose } from './useHasDataToLose';
+import { RestoreIntro, RestoreProgress, RestoreError } from './RestoreStates';
+import { useHasStoredData } from './useHasStoredData';
 import { usePickedExport } from './usePickedExport';
 
 /** Opens from Settings and from the recovery screen. */
@@ -22,9 +22,9 @@ export function RestoreScreen() {
   const showDialog = useDialog();
   const runSaveAction = useSaveAction();
   const { file, isPicking, pickFile } = usePickedExport();
-  const hasDataNow = useHasDataToLose();
+  const hasDataNow = useHasStoredData();
   // Read once, so that the screen does not change while it closes after the restore.
-  const [hasDataToLose] = useState(hasDataNow);
+  const [hasStoredData] = useState(hasDataNow);
 
   const runRestore = (data: AppData) => {
     if (!runSaveAction(() => restoreData(data), { hasHaptic: true })) return;
@@ -53,7 +53,7 @@ export function RestoreScreen() {
       const label = t(file ? 'data.restore.chooseAnother' : 'data.restore.choose');
       return { primaryAction: { label, onPress: pickFile } };
     }
-    const submitRestore = hasDataToLose ? confirmRestore : runRestore;
+    const submitRestore = hasStoredData ? confirmRestore : runRestore;
     return {
       secondaryAction: { label: t('data.restore.change'), onPress: pickFile },
       primaryAction: { label: t('data.restore.submit'), onPress: () => submitRestore(file.data) },
@@ -63,8 +63,8 @@ export function RestoreScreen() {
   const renderContent = () => {
     if (isPicking) return <RestoreProgress />;
     if (!file) return <RestoreIntro />;
-    if (!file.success) return <RestoreRefusal fileName={file.fileName} error={file.error} />;
-    return <RestorePreview file={file} hasDataToLose={hasDataToLose} />;
+    if (!file.success) return <RestoreError fileName={file.fileName} error={file.error} />;
+    return <RestorePreview file={file} hasStoredData={hasStoredData} />;
   };
 
   return (

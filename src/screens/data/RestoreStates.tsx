@@ -9,7 +9,7 @@ import type { ExportFileError } from '@/domain/exportErrors';
 import { useColors } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 
-import { formatRefusal } from './refusalText';
+import { formatRestoreError } from './restoreErrorText';
 
 export function RestoreIntro() {
   const { t } = useTranslation();
@@ -39,20 +39,20 @@ export function RestoreProgress() {
   );
 }
 
-export function RestoreRefusal({ fileName, error }: { fileName: string; error: ExportFileError }) {
+export function RestoreError({ fileName, error }: { fileName: string; error: ExportFileError }) {
   const { t } = useTranslation();
 
   return (
     <>
       <PageHeading title={t('data.restore.title')} subtitle={fileName || undefined} />
-      <View style={styles.refusal}>
+      <View style={styles.error}>
         <Notice
           tone="error"
           icon="file-alert-outline"
-          title={t(`data.refusals.causes.${error.code}.title`)}
-          message={formatRefusal(t, error)}
+          title={t(`data.restoreErrors.causes.${error.code}.title`)}
+          message={formatRestoreError(t, error)}
         />
-        <Text color="textSecondary">{t('data.refusals.unchanged')}</Text>
+        <Text color="textSecondary">{t('data.restoreErrors.unchanged')}</Text>
       </View>
     </>
   );
@@ -60,5 +60,5 @@ export function RestoreRefusal({ fileName, error }: { fileName: string; error: E
 
 const styles = StyleSheet.create({
   spinner: { marginTop: spacing.xxxl },
-  refusal: { gap: spacing.xl },
+  error: { gap: spacing.xl },
 });

@@ -21,7 +21,7 @@ export function usePickedExport() {
     AccessibilityInfo.announceForAccessibility(
       pickedFile.success
         ? t('data.restore.ready')
-        : t(`data.refusals.causes.${pickedFile.error.code}.title`),
+        : t(`data.restoreErrors.causes.${pickedFile.error.code}.title`),
     );
   };
 

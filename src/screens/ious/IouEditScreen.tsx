@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChipsField } from '@/components/form/ChipsField';
+import { NoteRowField } from '@/components/form/NoteRowField';
 import { PersonField } from '@/components/form/PersonField';
-import { TextRowField } from '@/components/form/TextRowField';
 import { SectionHeading } from '@/components/Heading';
 import { EditorScreen } from '@/components/layout/EditorScreen';
 import { IOU_DIRECTIONS } from '@/domain/schemas/iou';
@@ -37,14 +37,7 @@ export function IouEditScreen({ route }: ScreenProps<'IouEdit'>) {
 
       <SectionHeading title={t('common.details')} />
       <form.Field name="note">
-        {(field) => (
-          <TextRowField
-            field={field}
-            icon="text"
-            label={t('form.note')}
-            placeholder={t('ious.edit.notePlaceholder')}
-          />
-        )}
+        {(field) => <NoteRowField field={field} placeholder={t('ious.edit.notePlaceholder')} />}
       </form.Field>
     </EditorScreen>
   );

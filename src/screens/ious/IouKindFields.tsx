@@ -37,7 +37,7 @@ export function IouKindFields({ form, isLocked }: Props) {
           {(field) => (
             <AmountField
               variant="title"
-              amountField={field}
+              field={field}
               label={t('ious.edit.amount')}
               currency={currency}
               onCurrencyChange={isLocked ? undefined : changeCurrency}

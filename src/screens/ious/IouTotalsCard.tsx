@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { type IouEntry, sumRemainders } from '@/domain/iouList';
+import type { IouEntry } from '@/domain/iouEntries';
+import { sumRemainders } from '@/domain/iouTotals';
 import type { IouDirection } from '@/domain/schemas/iou';
 import { useDefaultCurrency } from '@/hooks/useDefaultCurrency';
 import { useFormatters } from '@/hooks/useFormatters';

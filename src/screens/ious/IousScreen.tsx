@@ -8,9 +8,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { SectionCardList } from '@/components/list/SectionCardList';
 import { SECTION_ICONS } from '@/components/sectionIcons';
+import type { IouEntry } from '@/domain/iouEntries';
 import { IOU_FILTER_RULES } from '@/domain/iouFilter';
-import { countOpenIous, type IouEntry } from '@/domain/iouList';
-import { useData, useToday } from '@/hooks/useAppStore';
+import { countOpenIous } from '@/domain/iouTotals';
+import { useData, useSortOrder, useToday } from '@/hooks/useAppStore';
 import { useListFilter } from '@/hooks/useListFilter';
 
 import { DIRECTION_APPEARANCES, KIND_APPEARANCES } from './iouAppearance';
@@ -46,7 +47,7 @@ export function IousScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ious = useData('ious');
-  const sortOrder = useData('settings').sortOrders.ious;
+  const sortOrder = useSortOrder('ious');
   const [filter, setFilter] = useListFilter(ious, IOU_FILTER_RULES);
   const { direction, status } = filter;
   const { entries, sections } = useIouList(filter, sortOrder);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { getRepayments, sumRepayments } from '@/domain/repayments';
+import { getRepaidAmount } from '@/domain/repayments';
 import type { Iou } from '@/domain/schemas/iou';
 import { useAppState } from '@/hooks/useAppStore';
 
@@ -9,9 +9,7 @@ import { IouSummaryRow } from './IouSummaryRow';
 
 export const PersonIouRow = memo(function PersonIouRow({ iou }: { iou: Iou }) {
   const navigation = useNavigation();
-  const repaidAmount = useAppState((state) =>
-    sumRepayments(getRepayments(state.data.repayments, iou.id)),
-  );
+  const repaidAmount = useAppState((state) => getRepaidAmount(state.data.repayments, iou.id));
 
   return (
     <IouSummaryRow

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/form/AmountField';
 import { PastDateField } from '@/components/form/DateChipsField';
-import { TextField } from '@/components/form/TextField';
+import { OptionalNoteField } from '@/components/form/OptionalNoteField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { Notice } from '@/components/Notice';
 import { getMaximumEntryDate } from '@/domain/iouDates';
@@ -50,7 +50,7 @@ export function RepaymentForm(context: RepaymentContext) {
         {(field) => (
           <AmountField
             variant="box"
-            amountField={field}
+            field={field}
             label={t('ious.edit.amount')}
             currency={iou.currency}
             autoFocus={!editedRepayment}
@@ -80,12 +80,7 @@ export function RepaymentForm(context: RepaymentContext) {
       </form.Field>
       <form.Field name="note">
         {(field) => (
-          <TextField
-            field={field}
-            label={t('form.optionalNote')}
-            placeholder={t('ious.repayment.notePlaceholder')}
-            multiline
-          />
+          <OptionalNoteField field={field} placeholder={t('ious.repayment.notePlaceholder')} />
         )}
       </form.Field>
     </FormSheet>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import type { IouEntry } from '@/domain/iouList';
+import type { IouEntry } from '@/domain/iouEntries';
 import { spacing } from '@/theme/tokens';
 
 import { IouSummaryRow } from './IouSummaryRow';

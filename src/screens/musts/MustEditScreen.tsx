@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { NoteRowField } from '@/components/form/NoteRowField';
 import { PersonField } from '@/components/form/PersonField';
 import { TextRowField } from '@/components/form/TextRowField';
 import { TilesField } from '@/components/form/TilesField';
@@ -66,14 +67,7 @@ export function MustEditScreen({ route }: ScreenProps<'MustEdit'>) {
         {(field) => <PersonField field={field} label={t('musts.recommender')} mode="optional" />}
       </form.Field>
       <form.Field name="note">
-        {(field) => (
-          <TextRowField
-            field={field}
-            icon="text"
-            label={t('form.note')}
-            placeholder={t('musts.edit.notePlaceholder')}
-          />
-        )}
+        {(field) => <NoteRowField field={field} placeholder={t('musts.edit.notePlaceholder')} />}
       </form.Field>
       <form.Field name="link">
         {(field) => (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { HeroCard } from '@/components/HeroCard';
 import { Icon } from '@/components/Icon';
 import type { IconAppearance } from '@/components/IconTile';
-import { toIsoDate } from '@/domain/dates';
+import { toLocalDate } from '@/domain/dates';
 import type { Must } from '@/domain/schemas/must';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useColors } from '@/theme/ThemeContext';
@@ -29,7 +29,7 @@ export function MustStatusCard({ must: { type, status, addedAt, doneAt } }: { mu
       tone={palette}
       leading={<Icon name={icon} size={44} color={colors.palettes[palette].text} />}
       title={getTitle()}
-      subtitle={t('musts.detail.added', { date: formatDatePhrase(toIsoDate(new Date(addedAt))) })}
+      subtitle={t('musts.detail.added', { date: formatDatePhrase(toLocalDate(addedAt)) })}
     />
   );
 }

@@ -9,7 +9,7 @@ import { SECTION_ICONS } from '@/components/sectionIcons';
 import type { MustFilter } from '@/domain/mustFilter';
 import { countTodoMusts } from '@/domain/mustList';
 import type { Must } from '@/domain/schemas/must';
-import { useData } from '@/hooks/useAppStore';
+import { useData, useSortOrder } from '@/hooks/useAppStore';
 
 import { MUST_TYPE_APPEARANCES } from './mustAppearance';
 import { MustFilterBar } from './MustFilterBar';
@@ -38,7 +38,7 @@ export function MustsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const musts = useData('musts');
-  const sortOrder = useData('settings').sortOrders.musts;
+  const sortOrder = useSortOrder('musts');
   const { filter, changeFilter } = useMustFilter();
   const sections = useMustSections(filter, sortOrder);
   const isEmpty = musts.length === 0;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Must } from '@/domain/schemas/must';
 import { useActions } from '@/hooks/useAppStore';
-import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useNamedDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useSaveAction } from '@/hooks/useSaveAction';
 
 /** Returns the handlers that a must's row and its detail screen share. */
@@ -12,7 +12,7 @@ export function useMustHandlers() {
   const navigation = useNavigation();
   const { deleteMust, reopenMust } = useActions();
   const runSaveAction = useSaveAction();
-  const confirmDeletion = useDeleteConfirmation();
+  const confirmDeletion = useNamedDeleteConfirmation();
 
   return {
     /** Opens the rating sheet for a must that is to do, and reopens one that is done. */
@@ -26,9 +26,8 @@ export function useMustHandlers() {
     },
     confirmMustDeletion: ({ id, title }: Must) =>
       confirmDeletion({
-        title: t('common.deleteTitle', { name: title }),
+        name: title,
         message: t('musts.deleteMessage'),
-        undoMessage: t('common.deleted', { name: title }),
         onDelete: () => deleteMust(id),
       }),
   };

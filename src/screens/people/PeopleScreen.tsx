@@ -8,7 +8,7 @@ import { PageScreen } from '@/components/layout/PageScreen';
 import { RecordList } from '@/components/list/RecordList';
 import { SearchField } from '@/components/SearchField';
 import { SECTION_ICONS } from '@/components/sectionIcons';
-import { matchesQuery } from '@/domain/text';
+import { matchesQuery } from '@/domain/textFolding';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 

@@ -40,7 +40,7 @@ export function PersonDetailScreen({ route, navigation }: ScreenProps<'PersonDet
   const items = usePersonDetailItems(personId);
 
   const addIouAction: ButtonProps = {
-    label: t('people.detail.addIou'),
+    label: t('ious.add'),
     icon: 'plus',
     onPress: () => navigation.navigate('IouEdit', { personId }),
   };

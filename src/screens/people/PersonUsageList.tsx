@@ -6,7 +6,7 @@ import { SECTION_ICONS } from '@/components/sectionIcons';
 import { Text } from '@/components/Text';
 import type { PersonUsage } from '@/domain/personUsage';
 import type { Identified } from '@/domain/records';
-import { calculateRemainder, getRepayments, sumRepayments } from '@/domain/repayments';
+import { calculateRemainder, getRepaidAmount } from '@/domain/repayments';
 import type { Iou } from '@/domain/schemas/iou';
 import { useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -60,7 +60,7 @@ export function PersonUsageList({ usage }: { usage: PersonUsage }) {
 
   const describeIou = (iou: Iou) => {
     if (iou.kind === 'item') return iou.item;
-    const remainder = calculateRemainder(iou, sumRepayments(getRepayments(repayments, iou.id)));
+    const remainder = calculateRemainder(iou, getRepaidAmount(repayments, iou.id));
     return joinDetails([
       t(`ious.person.money.${iou.direction}`, { money: formatMoney(remainder) }),
       iou.note,

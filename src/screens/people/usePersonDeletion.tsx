@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getPersonUsage, isPersonInUse, type PersonUsage } from '@/domain/personUsage';
 import type { Person } from '@/domain/schemas/person';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useNamedDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useDialog } from '@/hooks/useDialog';
 
 import { PersonUsageList } from './PersonUsageList';
@@ -19,7 +19,7 @@ export function usePersonDeletion(): (person: Person) => void {
   const { t } = useTranslation();
   const store = useAppStore();
   const showDialog = useDialog();
-  const confirmDeletion = useDeleteConfirmation();
+  const confirmDeletion = useNamedDeleteConfirmation();
 
   return ({ id, name }) => {
     const usage = getPersonUsage(store.getState().data, id);
@@ -32,9 +32,8 @@ export function usePersonDeletion(): (person: Person) => void {
       return;
     }
     confirmDeletion({
-      title: t('common.deleteTitle', { name }),
+      name,
       message: t('people.deleteMessage'),
-      undoMessage: t('common.deleted', { name }),
       onDelete: () => store.actions.deletePerson(id),
     });
   };

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
+import { sortPeople } from '@/domain/people';
 import type { Person } from '@/domain/schemas/person';
-import { sortRecords } from '@/domain/sorting';
 import { useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -9,8 +9,5 @@ export function useSortedPeople(): Person[] {
   const { compareText } = useFormatters();
   const people = useData('people');
 
-  return useMemo(
-    () => sortRecords(people, (first, second) => compareText(first.name, second.name)),
-    [people, compareText],
-  );
+  return useMemo(() => sortPeople(people, compareText), [people, compareText]);
 }

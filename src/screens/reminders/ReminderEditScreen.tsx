@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipsField } from '@/components/form/ChipsField';
 import { DateRowField } from '@/components/form/DateRowField';
+import { NoteRowField } from '@/components/form/NoteRowField';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { TextRowField } from '@/components/form/TextRowField';
 import { TimeRow } from '@/components/form/TimeRow';
 import { TitleField } from '@/components/form/TitleField';
 import { SectionHeading } from '@/components/Heading';
@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { AdvanceNoticeField } from './AdvanceNoticeField';
 import { IntervalCountField } from './IntervalCountField';
-import { ReminderSentence } from './ReminderSentence';
+import { ScheduleSummary } from './ScheduleSummary';
 import { useReminderForm } from './useReminderForm';
 import { CategoryField } from '../categories/CategoryField';
 
@@ -40,7 +40,7 @@ export function ReminderEditScreen({ route }: ScreenProps<'ReminderEdit'>) {
         )}
       </form.Field>
       <form.Subscribe selector={(state) => state.values}>
-        {(values) => <ReminderSentence values={values} />}
+        {(values) => <ScheduleSummary values={values} />}
       </form.Subscribe>
 
       <SectionHeading title={t('reminders.edit.howOften')} />
@@ -86,9 +86,8 @@ export function ReminderEditScreen({ route }: ScreenProps<'ReminderEdit'>) {
       <form.Field name="categoryId">{(field) => <CategoryField field={field} />}</form.Field>
       <form.Field name="notes">
         {(field) => (
-          <TextRowField
+          <NoteRowField
             field={field}
-            icon="text"
             label={t('reminders.edit.notes')}
             placeholder={t('reminders.edit.notesPlaceholder')}
           />

@@ -8,7 +8,7 @@ import { TabScreen } from '@/components/layout/TabScreen';
 import { SectionCardList } from '@/components/list/SectionCardList';
 import { REMINDER_FILTER_RULES } from '@/domain/reminderFilter';
 import type { Reminder } from '@/domain/schemas/reminder';
-import { useData } from '@/hooks/useAppStore';
+import { useData, useSortOrder } from '@/hooks/useAppStore';
 import { useListFilter } from '@/hooks/useListFilter';
 import { useRecord } from '@/hooks/useRecord';
 
@@ -46,7 +46,7 @@ export function RemindersScreen() {
   const reminders = useData('reminders');
   const [filterCategoryId, setFilterCategoryId] = useListFilter(reminders, REMINDER_FILTER_RULES);
   const filterCategory = useRecord('categories', filterCategoryId);
-  const sortOrder = useData('settings').sortOrders.reminders;
+  const sortOrder = useSortOrder('reminders');
   const sections = useReminderSections(filterCategory, sortOrder);
   const isEmpty = reminders.length === 0;
 

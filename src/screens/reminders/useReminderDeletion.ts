@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { getCompletionHistory } from '@/domain/completions';
 import type { Reminder } from '@/domain/schemas/reminder';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useNamedDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 
 export function useReminderDeletion(): (reminder: Reminder) => void {
   const { t } = useTranslation();
   const store = useAppStore();
-  const confirmDeletion = useDeleteConfirmation();
+  const confirmDeletion = useNamedDeleteConfirmation();
 
   return ({ id, title }) => {
     const history = getCompletionHistory(store.getState().data.completions, id);
     confirmDeletion({
-      title: t('common.deleteTitle', { name: title }),
+      name: title,
       message: t('reminders.deleteMessage', { count: history.length }),
-      undoMessage: t('common.deleted', { name: title }),
       onDelete: () => store.actions.deleteReminder(id),
     });
   };

@@ -48,7 +48,7 @@ export function SearchResults({ query }: { query: string }) {
         id: section,
         strip: {
           ...SECTION_APPEARANCES[section],
-          title: t(section === 'people' ? 'search.people' : `common.sections.${section}`),
+          title: t(section === 'people' ? 'people.title' : `common.sections.${section}`),
         },
         rows: results,
       })),

@@ -33,9 +33,10 @@ export function NewShoutForm({ group, history }: Props) {
 
   const getUndoMessage = (input: ShoutInput) => {
     const nextPayerId = getNextPayerId(getShoutQueue(group.memberIds, [...history, input]));
-    return nextPayerId === OWNER_ID
-      ? t('shouts.sheet.savedWithOwnerNext')
-      : t('shouts.sheet.saved', { name: getPersonName(nextPayerId) });
+    return t('shouts.sheet.saved', {
+      name: getPersonName(nextPayerId),
+      context: nextPayerId === OWNER_ID ? 'owner' : undefined,
+    });
   };
 
   const { form, submitForm } = useSaveForm({

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/form/AmountField';
 import { PastDateField } from '@/components/form/DateChipsField';
-import { TextField } from '@/components/form/TextField';
+import { OptionalNoteField } from '@/components/form/OptionalNoteField';
 import type { ShoutFormValues } from '@/domain/shouts';
 import type { SaveForm } from '@/hooks/useSaveForm';
 
@@ -30,7 +30,7 @@ export function ShoutFields({ form, payerIds }: Props) {
         {(field) => (
           <AmountField
             variant="box"
-            amountField={field}
+            field={field}
             label={t('shouts.sheet.amount')}
             currency={currency}
             onCurrencyChange={(code) => form.setFieldValue('currency', code)}
@@ -39,12 +39,7 @@ export function ShoutFields({ form, payerIds }: Props) {
       </form.Field>
       <form.Field name="note">
         {(field) => (
-          <TextField
-            field={field}
-            label={t('form.optionalNote')}
-            placeholder={t('shouts.sheet.notePlaceholder')}
-            multiline
-          />
+          <OptionalNoteField field={field} placeholder={t('shouts.sheet.notePlaceholder')} />
         )}
       </form.Field>
     </>

@@ -4,7 +4,7 @@ import { PageScreen } from '@/components/layout/PageScreen';
 import { useRouteRecord } from '@/hooks/useRecord';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ShoutGroupContent } from './ShoutGroupContent';
+import { ShoutGroupDetailList } from './ShoutGroupDetailList';
 import { useShoutGroupDeletion } from './useShoutGroupDeletion';
 
 export function ShoutGroupDetailScreen({ route, navigation }: ScreenProps<'ShoutGroupDetail'>) {
@@ -27,7 +27,7 @@ export function ShoutGroupDetailScreen({ route, navigation }: ScreenProps<'Shout
         onPress: () => navigation.navigate('ShoutSheet', { groupId }),
       }}
     >
-      <ShoutGroupContent group={group} />
+      <ShoutGroupDetailList group={group} />
     </PageScreen>
   );
 }

@@ -11,7 +11,7 @@ import {
   listShoutGroups,
   type ShoutGroupSummary,
 } from '@/domain/shoutList';
-import { useAppState, useData } from '@/hooks/useAppStore';
+import { useData, useSortOrder } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { SHOUT_KIND_APPEARANCES } from './shoutAppearance';
@@ -27,7 +27,7 @@ export function ShoutsScreen() {
   const { compareText } = useFormatters();
   const shoutGroups = useData('shoutGroups');
   const shouts = useData('shouts');
-  const sortOrder = useAppState((state) => state.data.settings.sortOrders.shouts);
+  const sortOrder = useSortOrder('shouts');
   const summaries = useMemo(
     () => listShoutGroups({ shoutGroups, shouts }, sortOrder, compareText),
     [shoutGroups, shouts, sortOrder, compareText],

@@ -19,7 +19,7 @@ const CIRCLE_RADIUS = 114;
 const CIRCLE_SIZE = 2 * CIRCLE_RADIUS + MEMBER_WIDTH;
 const CENTER_WIDTH = 2 * CIRCLE_RADIUS - MEMBER_WIDTH;
 
-export function fitsCircle(rotation: Rotation): boolean {
+export function canRenderCircle(rotation: Rotation): boolean {
   return rotation.memberIds.length <= MAX_MEMBER_COUNT;
 }
 

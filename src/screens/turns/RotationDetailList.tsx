@@ -4,7 +4,7 @@ import { RecordList } from '@/components/list/RecordList';
 import { getWaitingMemberIds } from '@/domain/rotations';
 import type { Rotation, TurnEvent } from '@/domain/schemas/rotation';
 
-import { fitsCircle } from './RotationCircle';
+import { canRenderCircle } from './RotationCircle';
 import { RotationOverview } from './RotationOverview';
 import { TurnEventRow } from './TurnEventRow';
 import { TurnHistoryHeading } from './TurnHistoryHeading';
@@ -16,7 +16,7 @@ type ListItem =
   | { type: 'event'; id: string; event: TurnEvent; isLast: boolean };
 
 function createItems(rotation: Rotation, history: readonly TurnEvent[]): ListItem[] {
-  const listedMemberIds = fitsCircle(rotation) ? [] : getWaitingMemberIds(rotation);
+  const listedMemberIds = canRenderCircle(rotation) ? [] : getWaitingMemberIds(rotation);
   return [
     ...listedMemberIds.map((id, index) => ({ type: 'member' as const, id, turnCount: index + 1 })),
     { type: 'historyHeading', id: 'historyHeading', history },

@@ -12,7 +12,7 @@ import { usePersonName } from '@/hooks/usePersonName';
 import { getPaletteForId } from '@/theme/paletteForId';
 import { spacing } from '@/theme/tokens';
 
-import { fitsCircle, RotationCircle } from './RotationCircle';
+import { canRenderCircle, RotationCircle } from './RotationCircle';
 import { useTurnText } from './useTurnText';
 
 interface Props {
@@ -28,7 +28,7 @@ export function RotationOverview({ rotation, eventCount }: Props) {
   const getPersonName = usePersonName();
   const { formatNextMember } = useTurnText();
   const currentId = getCurrentMemberId(rotation);
-  const hasCircle = fitsCircle(rotation);
+  const hasCircle = canRenderCircle(rotation);
 
   return (
     <>

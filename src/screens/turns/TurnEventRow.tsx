@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryRow } from '@/components/list/HistoryRow';
-import { toIsoDate } from '@/domain/dates';
+import { toLocalDate } from '@/domain/dates';
 import type { TurnEvent } from '@/domain/schemas/rotation';
 import { useActions } from '@/hooks/useAppStore';
 import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
@@ -22,7 +22,7 @@ export const TurnEventRow = memo(function TurnEventRow({ event, isLast }: Props)
   const { formatDate, formatRelativeDate } = useFormatters();
   const confirmDeletion = useDeleteConfirmation();
   const title = useTurnText().formatEvent(event.action, event.personId);
-  const date = toIsoDate(new Date(event.date));
+  const date = toLocalDate(event.date);
 
   return (
     <HistoryRow

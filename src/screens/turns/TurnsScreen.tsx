@@ -8,7 +8,7 @@ import { TabScreen } from '@/components/layout/TabScreen';
 import { RecordList } from '@/components/list/RecordList';
 import { SECTION_ICONS } from '@/components/sectionIcons';
 import { countOwnerTurns, listRotations } from '@/domain/rotationList';
-import { useData } from '@/hooks/useAppStore';
+import { useData, useSortOrder } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { RotationCard } from './RotationCard';
@@ -20,7 +20,7 @@ export function TurnsScreen() {
   const { compareText } = useFormatters();
   const rotations = useData('rotations');
   const turnEvents = useData('turnEvents');
-  const sortOrder = useData('settings').sortOrders.turns;
+  const sortOrder = useSortOrder('turns');
   // Done can re-sort the list, so the second tap of a double tap can reach another card.
   const advanceRotation = useRotationAdvance();
   const summaries = useMemo(

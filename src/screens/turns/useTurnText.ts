@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toIsoDate } from '@/domain/dates';
+import { toLocalDate } from '@/domain/dates';
 import { OWNER_ID } from '@/domain/schemas/person';
 import type { TurnEvent } from '@/domain/schemas/rotation';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -34,7 +34,7 @@ export function useTurnText() {
       formatLatestEvent: ({ action, personId, date }: TurnEvent) =>
         t(`turns.latestEvent.${action}`, {
           ...getOptions(personId),
-          date: formatDatePhrase(toIsoDate(new Date(date))),
+          date: formatDatePhrase(toLocalDate(date)),
         }),
     };
   }, [formatDatePhrase, getPersonName, t]);

@@ -38,7 +38,7 @@ it('appends a category with its icon and colour', async () => {
   expect(getStoredCategories()[2]).toMatchObject({ name: 'Pets', color: 'rose', icon: 'pet' });
 });
 
-it('refuses an existing name, ignoring case', async () => {
+it('rejects an existing name, ignoring case', async () => {
   await pressButton('Add category');
   await enterText('Name', ' HOME ');
 

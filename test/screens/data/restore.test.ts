@@ -125,7 +125,7 @@ describe('restore', () => {
   });
 });
 
-describe('refusal', () => {
+describe('an invalid file', () => {
   it('shows the cause and no Restore button', async () => {
     await chooseFile(FORMAT_1_TEXT.slice(0, 500));
 

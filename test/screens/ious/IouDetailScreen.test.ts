@@ -126,7 +126,7 @@ describe('a settled IOU with a repayment on 5 March', () => {
     expect(app.getStoredData().ious[0].settledAt).toBe('2027-03-09');
   });
 
-  it('refuses a settled date before the repayment', async () => {
+  it('rejects a settled date before the repayment', async () => {
     await pressButton('Settled on: 8 Mar');
     await pickChipDate('Settled on', '2027-03-04');
 

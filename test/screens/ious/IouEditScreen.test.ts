@@ -174,7 +174,7 @@ describe('an IOU of 500 with repayments of 200 and 150', () => {
     ]);
   });
 
-  it('refuses the amount 300', async () => {
+  it('rejects the amount 300', async () => {
     await enterText('Amount', '300');
 
     await pressButton('Save');

@@ -53,7 +53,7 @@ describe('a new repayment of an IOU of 20', () => {
     expect(app.getStoredData().repayments).toEqual([]);
   });
 
-  it('is refused above the remainder', async () => {
+  it('is rejected above the remainder', async () => {
     await enterNewRepayment('20.01');
 
     await pressButton('Save payment');

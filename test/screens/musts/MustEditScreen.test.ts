@@ -68,7 +68,7 @@ describe('a new must', () => {
     expect(screen.getByText('Enter a title')).toBeOnTheScreen();
   });
 
-  it('refuses link text of more than 2,000 characters', async () => {
+  it('rejects link text of more than 2,000 characters', async () => {
     await startNewMust();
     await enterText('Link', 'x'.repeat(2001));
 

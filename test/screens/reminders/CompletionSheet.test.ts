@@ -80,7 +80,7 @@ it('undoes the completion when the row is unchecked', async () => {
   expect(app.getStoredData()).toMatchObject(data);
 });
 
-it('accepts a refused date once it has become today', async () => {
+it('accepts a rejected date once it has become today', async () => {
   await pickChipDate('Done on', '2027-03-11');
   await pressButton('Mark done');
   jest.setSystemTime(new Date('2027-03-11T08:00'));

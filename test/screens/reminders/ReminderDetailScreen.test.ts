@@ -111,7 +111,7 @@ describe('postpone', () => {
     expect(app.getStoredData().reminders[0].nextDue).toBe('2027-06-01');
   });
 
-  it('refuses a past date', async () => {
+  it('rejects a past date', async () => {
     await pickChipDate('Put it off by', '2027-03-05');
 
     await pressButton('Postpone');

@@ -65,7 +65,7 @@ describe('a new reminder', () => {
     ['Title', '   ', 'Enter a title'],
     ['Title', 'x'.repeat(81), 'Use 80 characters or fewer'],
     ['Every', '100', 'Enter a whole number from 1 to 99'],
-  ])('refuses %s %j with a field error', async (label, text, expectedError) => {
+  ])('rejects %s %j with a field error', async (label, text, expectedError) => {
     await enterText(label, text);
 
     expect(await saveReminder()).toBeUndefined();

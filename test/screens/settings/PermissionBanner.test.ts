@@ -12,7 +12,7 @@ it.each(['granted', 'undetermined'])('is hidden while permission is %s', async (
   expect(screen.queryByText(BANNER_TITLE)).not.toBeOnTheScreen();
 });
 
-it('appears when the prompt at the first save is refused', async () => {
+it('appears when the prompt at the first save is denied', async () => {
   const { notifier } = await renderApp({ notifier: new FakeNotifier('undetermined') });
   notifier.promptResult = 'denied';
   await pressButton('Add reminder');

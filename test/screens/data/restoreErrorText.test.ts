@@ -1,6 +1,6 @@
 import { parseExportFile } from '@/domain/exportFile';
 import { i18n } from '@/i18n';
-import { formatRefusal } from '@/screens/data/refusalText';
+import { formatRestoreError } from '@/screens/data/restoreErrorText';
 
 import { editExport } from '../../fixtures/exportFixture';
 
@@ -44,8 +44,8 @@ it.each([
     'The must “Tom & Jerry’s $5 <deal>” has no valid rating.',
     (file) => Object.assign(file.musts[0], { title: 'Tom & Jerry’s $5 <deal>', rating: 6 }),
   ],
-])('explains a refusal with "%s"', (expectedText, editFile) => {
+])('explains an error with "%s"', (expectedText, editFile) => {
   const { error } = parseExportFile(new TextEncoder().encode(editExport(editFile)));
 
-  expect(formatRefusal(i18n.t, error)).toContain(expectedText);
+  expect(formatRestoreError(i18n.t, error)).toContain(expectedText);
 });

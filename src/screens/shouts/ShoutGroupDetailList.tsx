@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PageHeading, SectionHeading } from '@/components/Heading';
@@ -27,11 +28,12 @@ function createListItems(tallies: readonly MemberTally[], history: readonly Shou
 }
 
 /** A group's next payer, member tallies and history, as one virtualised list. */
-export function ShoutGroupContent({ group }: { group: ShoutGroup }) {
+export function ShoutGroupDetailList({ group }: { group: ShoutGroup }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { history, queue } = useGroupShouts(group);
-  const tallies = getMemberTallies(queue, history);
+  const tallies = useMemo(() => getMemberTallies(queue, history), [queue, history]);
+  const items = useMemo(() => createListItems(tallies, history), [tallies, history]);
 
   const renderItem = ({ item }: { item: ListItem }) => {
     switch (item.type) {
@@ -59,7 +61,7 @@ export function ShoutGroupContent({ group }: { group: ShoutGroup }) {
   return (
     <RecordList
       layout="page"
-      data={createListItems(tallies, history)}
+      data={items}
       getItemType={(item) => item.type}
       renderItem={renderItem}
       ListHeaderComponent={

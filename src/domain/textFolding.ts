@@ -1,16 +1,6 @@
-import type { Identified } from './records';
-import { nameSchema } from './schemas/fields';
-import { withErrorCode } from './validation';
-
-interface NamedRecord extends Identified {
-  name: string;
-}
-
 const PRINTABLE_ASCII_TEXT = /^[ -~]*$/;
 const NON_ASCII_CHARACTERS = /[^ -~]/g;
 const ACCENTS_AND_VARIATION_SELECTORS = /[\u0300-\u036f]|[\ufe00-\ufe0f]/g;
-// iOS smart punctuation replaces a typed apostrophe with one of these.
-const CURLY_APOSTROPHES = /[‘’]/g;
 
 /** Characters that have no Unicode decomposition, and the text that is typed for each. */
 const PLAIN_EQUIVALENTS: Partial<Record<string, string>> = {
@@ -51,26 +41,4 @@ export function getQueryTerms(query: string): string[] {
 export function matchesQuery(text: string, query: string): boolean {
   const foldedText = foldText(text);
   return getQueryTerms(query).every((term) => foldedText.includes(term));
-}
-
-/** Keeps accents, because "Rene" and "René" are different names. */
-function normalizeName(name: string): string {
-  return name
-    .trim()
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(CURLY_APOSTROPHES, "'")
-    .replace(/\s+/g, ' ');
-}
-
-export function isSameName(first: string, second: string): boolean {
-  return normalizeName(first) === normalizeName(second);
-}
-
-/** Returns a name schema that rejects the names in `records`, except that of `editedId`. */
-export function createUniqueNameSchema(records: readonly NamedRecord[], editedId?: string) {
-  return nameSchema.refine(
-    (name) => records.every((record) => record.id === editedId || !isSameName(record.name, name)),
-    withErrorCode('duplicateName'),
-  );
 }

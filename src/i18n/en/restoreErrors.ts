@@ -140,7 +140,7 @@ const fields = {
   type: 'type',
 } as const satisfies Record<RecordField | keyof Settings | 'settings', string>;
 
-export const dataRefusals = {
+export const restoreErrors = {
   causes,
   collections,
   fields,

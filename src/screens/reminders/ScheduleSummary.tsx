@@ -11,14 +11,14 @@ import { spacing } from '@/theme/tokens';
 import { formatDuration } from './intervalText';
 
 /** Summarises the editor's schedule fields in prose. */
-export function ReminderSentence({ values }: { values: ReminderFormValues }) {
+export function ScheduleSummary({ values }: { values: ReminderFormValues }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const today = useToday();
   const interval = intervalInputSchema.safeParse(values).data;
 
   return (
-    <Text variant="sentence" color="textSecondary" style={styles.sentence}>
+    <Text variant="sentence" color="textSecondary" style={styles.summary}>
       <Trans
         i18nKey={values.notify ? 'reminders.edit.summaryWithTime' : 'reminders.edit.summary'}
         components={{ value: <Emphasis isUnderlined /> }}
@@ -33,5 +33,5 @@ export function ReminderSentence({ values }: { values: ReminderFormValues }) {
 }
 
 const styles = StyleSheet.create({
-  sentence: { marginTop: spacing.xs },
+  summary: { marginTop: spacing.xs },
 });
