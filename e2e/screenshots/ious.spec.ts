@@ -11,6 +11,8 @@ test('first IOU', async ({ page }) => {
   await pressButton(page, 'Save');
   await captureScreen(page, 'ious/edit-field-error');
   await pressButton(page, 'Item');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'ious/edit-item-field-error');
   await enterText(page, 'Item description', 'Cordless drill');
   await pressButton(page, /^Person: /);
   await enterText(page, 'Search or add a name', 'Theo');
@@ -65,9 +67,11 @@ test('history sheets', async ({ page }) => {
   await pressButton(page, /^Paid back \$50/);
   await captureScreen(page, 'ious/edit-repayment');
   await enterText(page, 'Amount', '180');
-  await pressButton(page, 'Save payment');
+  await pressButton(page, 'Save');
   await captureScreen(page, 'ious/repayment-field-error');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'ious/delete-repayment-dialog');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Part payment');
   await enterText(page, 'Amount', '125');
   await captureScreen(page, 'ious/repayment-final');
@@ -83,6 +87,25 @@ test('list states', async ({ page }) => {
   await captureScreen(page, 'ious/swipe');
   await page.mouse.up();
   await captureScreen(page, 'ious/undo');
+});
+
+test('reopening the IOU of a removed person', async ({ page }) => {
+  await openTab(page, 'IOUs');
+  await pressButton(page, 'Add IOU');
+  await enterText(page, 'Amount', '20');
+  for (const name of ['Noor', 'Theo']) {
+    await pressButton(page, /^Person: /);
+    await enterText(page, 'Search or add a name', name);
+    await page.keyboard.press('Enter');
+  }
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Theo/);
+  await pressButton(page, 'Settle');
+  await pressButton(page, /^Theo/);
+  await pressButton(page, 'Delete Theo');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Reopen');
+  await captureScreen(page, 'ious/reopen-picker');
 });
 
 test('hundreds of IOUs', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { findRecord, type Identified } from './records';
 
 export interface FilterRules<Item, Filter> {
-  defaultFilter: Filter;
+  getDefaultFilter: (records: readonly Item[]) => Filter;
   matchesFilter: (record: Item, filter: Filter) => boolean;
   /** Returns the replacement for a `filter` that hides `savedRecord`. */
   getFilterAfterSave: (filter: Filter, savedRecord: Item, previousRecord?: Item) => Filter;
@@ -20,17 +20,23 @@ function findSavedRecord<Item extends Identified>(
   return changedRecords.length === 1 ? changedRecords[0] : undefined;
 }
 
-/** Returns `filter`, unless the collection is empty or a save has hidden a new or listed record. */
+/**
+ * Returns `filter`, unless a save has hidden a new or listed record. Returns the default filter if
+ * the collection was emptied or replaced.
+ */
 export function adjustFilter<Item extends Identified, Filter>(
   rules: FilterRules<Item, Filter>,
   filter: Filter,
   previousRecords: readonly Item[],
   records: readonly Item[],
 ): Filter {
-  if (records.length === 0) return rules.defaultFilter;
-
   const savedRecord = findSavedRecord(previousRecords, records);
-  if (!savedRecord || rules.matchesFilter(savedRecord, filter)) return filter;
+  if (!savedRecord) {
+    const previousSet = new Set(previousRecords);
+    const hasUnchangedRecord = records.some((record) => previousSet.has(record));
+    return hasUnchangedRecord ? filter : rules.getDefaultFilter(records);
+  }
+  if (rules.matchesFilter(savedRecord, filter)) return filter;
 
   const previousRecord = findRecord(previousRecords, savedRecord.id);
   if (previousRecord && !rules.matchesFilter(previousRecord, filter)) return filter;

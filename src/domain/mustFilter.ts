@@ -17,7 +17,7 @@ export function matchesMustFilter(must: Must, { status, type, retainedIds }: Mus
 }
 
 export const MUST_FILTER_RULES: FilterRules<Must, MustFilter> = {
-  defaultFilter: DEFAULT_MUST_FILTER,
+  getDefaultFilter: () => DEFAULT_MUST_FILTER,
   matchesFilter: matchesMustFilter,
   getFilterAfterSave: (filter, { id, status, type }, previousMust) => {
     if (previousMust && previousMust.status !== status) {

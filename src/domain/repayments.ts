@@ -23,6 +23,10 @@ export function getRepaidAmount(repayments: readonly Repayment[], iouId: string)
   return sumRepayments(getRepayments(repayments, iouId));
 }
 
+export function isPartlyRepaid(iou: Iou, repaidAmount: number): boolean {
+  return iou.status === 'open' && repaidAmount > 0;
+}
+
 export function calculateRemainder(iou: MoneyIou, repaidAmount: number): Money {
   return { amount: subtractAmount(iou.amount, repaidAmount), currency: iou.currency };
 }

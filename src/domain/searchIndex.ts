@@ -1,6 +1,8 @@
 import type { AppData } from './appData';
+import { createIouEntries } from './iouEntries';
 import type { Money } from './money';
 import { groupRecords } from './records';
+import { calculateRemainder, isPartlyRepaid } from './repayments';
 import type { Iou } from './schemas/iou';
 import type { Must } from './schemas/must';
 import type { Person } from './schemas/person';
@@ -33,7 +35,7 @@ export type SearchEntry = SearchFields &
     | { section: 'reminders'; record: Reminder }
     | { section: 'shouts'; record: ShoutGroup }
     | { section: 'turns'; record: Rotation }
-    | { section: 'ious'; record: Iou }
+    | { section: 'ious'; record: Iou; repaidAmount: number }
     | { section: 'musts'; record: Must }
     | { section: 'people'; record: Person }
   );
@@ -43,10 +45,18 @@ function indexText(text: string): SearchText {
 }
 
 /** An amount matches as displayed ("$1,250.50") and as a plain number ("1250.50"). */
-function indexIouTitle(iou: Iou, formatMoney: MoneyFormatter): SearchText {
+function indexMoney(money: Money, formatMoney: MoneyFormatter): SearchText {
+  const text = formatMoney(money);
+  return { text, foldedText: `${money.amount.toFixed(2)} ${foldText(text)}` };
+}
+
+/** A partly repaid IOU shows its remainder, and also matches its original amount. */
+function indexIouTitle(iou: Iou, repaidAmount: number, formatMoney: MoneyFormatter): SearchText {
   if (iou.kind === 'item') return indexText(iou.item);
-  const text = formatMoney(iou);
-  return { text, foldedText: `${iou.amount.toFixed(2)} ${foldText(text)}` };
+  const total = indexMoney(iou, formatMoney);
+  if (!isPartlyRepaid(iou, repaidAmount)) return total;
+  const remainder = indexMoney(calculateRemainder(iou, repaidAmount), formatMoney);
+  return { text: remainder.text, foldedText: `${remainder.foldedText} ${total.foldedText}` };
 }
 
 /** Returns a function from a parent's id to the notes of its history entries. */
@@ -114,13 +124,16 @@ export function buildSearchIndex(data: AppData, formatMoney: MoneyFormatter): Se
       names: getPersonNames(record.memberIds),
       notes: [],
     })),
-    ...data.ious.map((record): SearchEntry => ({
-      section: 'ious',
-      record,
-      title: indexIouTitle(record, formatMoney),
-      names: getPersonNames([record.personId]),
-      notes: [indexText(record.note), ...getRepaymentNotes(record.id)],
-    })),
+    ...createIouEntries(data.ious, data.repayments).map(
+      ({ iou: record, repaidAmount }): SearchEntry => ({
+        section: 'ious',
+        record,
+        repaidAmount,
+        title: indexIouTitle(record, repaidAmount, formatMoney),
+        names: getPersonNames([record.personId]),
+        notes: [indexText(record.note), ...getRepaymentNotes(record.id)],
+      }),
+    ),
     ...data.musts.map((record): SearchEntry => ({
       section: 'musts',
       record,

@@ -8,7 +8,7 @@ export function useListFilter<Item extends Identified, Filter>(
   records: readonly Item[],
   rules: FilterRules<Item, Filter>,
 ) {
-  const [filter, setFilter] = useState(rules.defaultFilter);
+  const [filter, setFilter] = useState(() => rules.getDefaultFilter(records));
   const [previousRecords, setPreviousRecords] = useState(records);
 
   if (records !== previousRecords) {

@@ -27,7 +27,7 @@ export type RootStackParamList = {
 
   People: undefined;
   PersonDetail: { personId: string };
-  PersonSheet: { personId?: string };
+  PersonSheet: { personId?: string; presetName?: string };
   PersonPickerSheet: {
     pickerId: string;
     /** `optional` also offers "No one". `members` allows several and offers the owner. */

@@ -1,13 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
+import { createExportFile } from '@/domain/exportSerialization';
+
 import { createSamIou, renderIous } from './ious/renderIous';
 import {
   enterText,
   pressButton,
   pressControl,
+  pressTab,
   runAccessibilityAction,
 } from '../support/interactions';
-import { createCategory, createReminder } from '../support/records';
+import {
+  createCategory,
+  createData,
+  createPeople,
+  createReminder,
+  SETTLED,
+} from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 describe('the category filter', () => {
@@ -58,5 +67,29 @@ describe('the IOU filter', () => {
     await runAccessibilityAction('Sam', 'Settle');
 
     expect(screen.getByText('Priya')).toBeOnTheScreen();
+  });
+});
+
+describe('with open IOUs only under I owe', () => {
+  const ious = [createSamIou({ direction: 'iOwe' }), createSamIou({ ...SETTLED, id: 'taxi' })];
+
+  it('lists them at launch', async () => {
+    await renderIous({ ious });
+
+    expect(screen.getByText('Sam')).toBeOnTheScreen();
+  });
+
+  it('lists them after a restore', async () => {
+    const app = await renderIous({ people: [] });
+    const fileData = createData({ people: createPeople('Sam'), ious });
+    app.files.setPickedText(createExportFile(fileData, new Date()).text);
+    await pressButton('Settings');
+    await pressButton('Restore from a file');
+    await pressButton('Choose a file');
+
+    await pressButton('Restore');
+    await pressTab('IOUs');
+
+    expect(screen.getByText('Sam')).toBeOnTheScreen();
   });
 });

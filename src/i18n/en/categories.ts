@@ -16,7 +16,7 @@ export const categories = {
   delete: 'Delete category',
   deleteMessage_zero: 'It has no reminders in it.',
   deleteMessage_one: 'Its reminder is kept, and moves to Uncategorised.',
-  deleteMessage_other: 'Its {{count}} reminders are kept, and move to Uncategorised.',
+  deleteMessage_other: 'Its {{count, number}} reminders are kept, and move to Uncategorised.',
   colours: {
     mint: 'Mint',
     amber: 'Amber',

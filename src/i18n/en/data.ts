@@ -63,7 +63,7 @@ export const data = {
     label: 'Delete all data',
     title: 'Delete all data?',
     message:
-      'Every reminder, shout, turn, IOU and must goes, along with your people, categories, settings and notifications. This can’t be undone.',
+      'This deletes all your reminders, shouts, turns, IOUs and musts, along with your people, categories, settings and notifications. This can’t be undone.',
     submit: 'Delete all',
     done: 'All data deleted',
   },

@@ -2,7 +2,7 @@ export const musts = {
   add: 'Add must',
   summary_zero: 'Nothing left to try',
   summary_one: '{{count}} to try',
-  summary_other: '{{count}} to try',
+  summary_other: '{{count, number}} to try',
   from: 'from {{name}}',
   noRecommender: 'No recommender',
   recommender: 'Recommended by',

@@ -18,14 +18,14 @@ export const people = {
     rotations_one: '{{count}} rotation',
     rotations_other: '{{count}} rotations',
     openIous_one: '{{count}} open IOU',
-    openIous_other: '{{count}} open IOUs',
+    openIous_other: '{{count, number}} open IOUs',
   },
   deleteMessage:
     'Any past shouts, turns, settled IOUs and recommendations stay, and show “Removed person”.',
   blocked: {
     title: 'Can’t delete “{{name}}” yet',
-    memberMessage: 'Remove them from what’s listed here first.',
-    iouMessage: 'Settle what’s listed here first.',
+    memberMessage: 'Remove them from these first.',
+    iouMessage: 'Settle these first.',
     memberAndIouMessage: 'Remove them as a member and settle their IOUs first.',
   },
   detail: {

@@ -1,10 +1,10 @@
 export const reminders = {
   add: 'Add reminder',
-  dueTodayCount: '{{count}} due today',
+  dueTodayCount: '{{count, number}} due today',
   nothingDue: 'Nothing due today',
   deleteMessage_zero: 'You won’t be reminded about it again.',
   deleteMessage_one: 'Its history entry and its notifications go with it.',
-  deleteMessage_other: 'Its {{count}} history entries and its notifications go with it.',
+  deleteMessage_other: 'Its {{count, number}} history entries and its notifications go with it.',
   duration: {
     day_one: '{{count}} day',
     day_other: '{{count}} days',
@@ -69,8 +69,8 @@ export const reminders = {
     wasDue: 'Due {{date}}',
     postpone: 'Postpone',
     doneCount_one: 'Done once',
-    doneCount_other: 'Done {{count}} times',
-    doneCountWithGap: 'Done {{count}} times, about {{frequency}}',
+    doneCount_other: 'Done {{count, number}} times',
+    doneCountWithGap: 'Done {{count, number}} times, about {{frequency}}',
     gap: 'after {{duration}}',
     sameDay: 'same day',
     emptyHistory: 'Not done yet. Each time you mark it done, the date and your note are kept here.',
@@ -78,7 +78,7 @@ export const reminders = {
   completion: {
     lastDone: 'Last done {{date}}',
     neverDone: 'Not done before',
-    editing: 'Edit this history entry',
+    editTitle: 'Edit entry',
     lastTime: 'Last time:',
     doneOn: 'Done on',
     notePlaceholder: 'Anything to remember next time?',

@@ -9,7 +9,7 @@ export const search = {
   },
   resultCount_zero: 'No results',
   resultCount_one: '{{count}} result',
-  resultCount_other: '{{count}} results',
+  resultCount_other: '{{count, number}} results',
   prefixes: { date: '{{date}}: ', members: 'With ', recommender: 'From ' },
   iou: { owedToMe: 'owes you', iOwe: 'you owe', settled: 'settled {{date}}' },
   must: { todo: 'to do', done: 'done' },

@@ -7,10 +7,10 @@ export const shouts = {
   latestShout: '{{name}} shouted {{when}}',
   summary_zero: 'It’s not your shout',
   summary_one: 'It’s your shout in {{count}} group',
-  summary_other: 'It’s your shout in {{count}} groups',
+  summary_other: 'It’s your shout in {{count, number}} groups',
   deleteMessage_zero: 'It has no shouts. Its members stay in People.',
   deleteMessage_one: 'Its one shout goes with it. Its members stay in People.',
-  deleteMessage_other: 'Its {{count}} shouts go with it. Its members stay in People.',
+  deleteMessage_other: 'Its {{count, number}} shouts go with it. Its members stay in People.',
   kinds: { coffee: 'Coffee', drinks: 'Drinks', meal: 'Meal', other: 'Other' },
   empty: {
     title: 'No shout groups yet',

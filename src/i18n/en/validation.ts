@@ -3,14 +3,14 @@ import type { ValidationErrorCode } from '@/domain/validation';
 export const validation = {
   titleRequired: 'Enter a title',
   nameRequired: 'Enter a name',
-  itemRequired: 'Enter what was borrowed',
+  itemRequired: 'Enter the item',
   personRequired: 'Choose a person',
   tooLong: 'Use {{maximum}} characters or fewer',
   combinedNoteTooLong:
     'This is added to the IOU’s note, and together they’re over {{maximum}} characters. Shorten one of them',
   duplicateName: 'You already have that name. Try another',
   reservedName: 'Tallymate uses that name itself. Try another',
-  tooFewMembers: 'Add at least 2 people',
+  tooFewMembers: 'Add at least two people',
   intervalOutOfRange: 'Enter a whole number from 1 to 99',
   dateInFuture: 'Choose today or an earlier date',
   dateTooEarly: 'Choose {{date}} or later',

@@ -1,8 +1,6 @@
 import { useSelector } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { TitleField } from '@/components/form/TitleField';
 import { SectionHeading } from '@/components/Heading';
 import { EditorScreen } from '@/components/layout/EditorScreen';
@@ -14,7 +12,6 @@ import { useEditorForm } from '@/hooks/useEditorForm';
 import { useRecord } from '@/hooks/useRecord';
 import { sendPickerResult } from '@/navigation/pickerResults';
 import type { ScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme/tokens';
 
 import { ColorField } from './ColorField';
 import { IconField } from './IconField';
@@ -51,7 +48,15 @@ export function CategoryEditScreen({ route }: ScreenProps<'CategoryEdit'>) {
     });
 
   return (
-    <EditorScreen onSubmit={submitForm}>
+    <EditorScreen
+      onSubmit={submitForm}
+      deleteAction={
+        category && {
+          label: t('categories.delete'),
+          onPress: () => confirmCategoryDeletion(category),
+        }
+      }
+    >
       <form.Field name="name">
         {(field) => (
           <TitleField
@@ -66,19 +71,6 @@ export function CategoryEditScreen({ route }: ScreenProps<'CategoryEdit'>) {
       <form.Field name="color">{(field) => <ColorField field={field} />}</form.Field>
       <SectionHeading title={t('categories.icon')} />
       <form.Field name="icon">{(field) => <IconField field={field} palette={color} />}</form.Field>
-      {category && (
-        <Button
-          label={t('categories.delete')}
-          icon="trash-can-outline"
-          variant="danger"
-          onPress={() => confirmCategoryDeletion(category)}
-          style={styles.deleteButton}
-        />
-      )}
     </EditorScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  deleteButton: { marginTop: spacing.xxl },
-});

@@ -25,16 +25,21 @@ export function ColorField({ field }: { field: FormField<PaletteName> }) {
             aria-label={t(`categories.colours.${paletteName}`)}
             aria-checked={isSelected}
             onPress={() => field.handleChange(paletteName)}
-            style={[
-              styles.swatch,
-              { backgroundColor: tint, borderColor: isSelected ? colors.accent : tint },
-            ]}
+            hitSlop={spacing.xxs}
+            style={styles.cell}
           >
-            <Icon
-              name={isSelected ? 'check-bold' : 'circle'}
-              size={iconSize.chip}
-              color={isSelected ? text : icon}
-            />
+            <View
+              style={[
+                styles.swatch,
+                { backgroundColor: tint, borderColor: isSelected ? colors.accent : tint },
+              ]}
+            >
+              <Icon
+                name={isSelected ? 'check-bold' : 'circle'}
+                size={iconSize.chip}
+                color={isSelected ? text : icon}
+              />
+            </View>
           </Touchable>
         );
       })}
@@ -43,10 +48,17 @@ export function ColorField({ field }: { field: FormField<PaletteName> }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
+  row: { flexDirection: 'row', paddingTop: spacing.xs },
+  cell: {
+    flex: 1,
+    minHeight: minHeight.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   swatch: {
-    width: minHeight.touchTarget,
-    height: minHeight.touchTarget,
+    width: '90%',
+    maxWidth: minHeight.touchTarget,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -4,7 +4,7 @@ import { Emphasis } from '@/components/Emphasis';
 import type { Iou } from '@/domain/schemas/iou';
 import { useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
-import { joinDetails } from '@/i18n/joinDetails';
+import { DETAIL_SEPARATOR, joinDetails } from '@/i18n/joinDetails';
 
 function DueText({ dueDate }: { dueDate: string }) {
   const { t } = useTranslation();
@@ -23,15 +23,17 @@ export function IouMetadata({ iou, prefix }: { iou: Iou; prefix?: string }) {
   const { formatDate, formatRelativeDate } = useFormatters();
   const today = useToday();
   const [firstNoteLine] = note.split('\n');
+  const settledKey = prefix ? 'ious.settledOnAfterPrefix' : 'ious.settledOn';
   const dateText =
     settledAt === null
       ? formatRelativeDate(date)
-      : t('ious.settledOn', { date: formatDate(settledAt, 'short', today) });
+      : t(settledKey, { date: formatDate(settledAt, 'short', today) });
 
   if (settledAt !== null || dueDate === null) return joinDetails([prefix, dateText, firstNoteLine]);
   return (
     <>
-      {`${joinDetails([prefix, dateText])} · `}
+      {joinDetails([prefix, dateText])}
+      {DETAIL_SEPARATOR}
       <DueText dueDate={dueDate} />
       {firstNoteLine ? `\n${firstNoteLine}` : null}
     </>

@@ -32,6 +32,7 @@ function DueRows({ iou, dueDate }: { iou: Iou; dueDate: string }) {
         icon="calendar-clock-outline"
         label={t('ious.detail.due')}
         titleColor={color}
+        isTitleShort
         trailing={
           <Text weight="bold" color={color} style={styles.dueText}>
             {joinDetails([formatDate(dueDate, 'short', today), isOpen && formatDueText(dueDate)])}
@@ -72,7 +73,9 @@ export function IouOverview({ iou, repaidAmount }: { iou: Iou; repaidAmount: num
   return (
     <>
       <IouHeading iou={iou} repaidAmount={repaidAmount} />
-      {iou.kind === 'money' && <RepaymentProgress iou={iou} repaidAmount={repaidAmount} />}
+      {iou.kind === 'money' && repaidAmount > 0 && (
+        <RepaymentProgress iou={iou} repaidAmount={repaidAmount} />
+      )}
       {iou.settledAt !== null && (
         <FieldRow
           icon="check-circle-outline"

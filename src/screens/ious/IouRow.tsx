@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { SwipeRow } from '@/components/list/SwipeRow';
 import { isIouOverdue } from '@/domain/iouDates';
-import { calculateRemainder } from '@/domain/repayments';
+import { calculateRemainder, isPartlyRepaid } from '@/domain/repayments';
 import type { Iou, MoneyIou } from '@/domain/schemas/iou';
 import { useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -27,14 +27,14 @@ interface RowAmountProps {
 function RowAmount({ iou, repaidAmount, color }: RowAmountProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const isPartlyRepaid = iou.status === 'open' && repaidAmount > 0;
+  const isRemainderShown = isPartlyRepaid(iou, repaidAmount);
 
   return (
     <View style={styles.amount}>
       <AmountText variant="row" weight="bold" color={color}>
-        {formatMoney(isPartlyRepaid ? calculateRemainder(iou, repaidAmount) : iou)}
+        {formatMoney(isRemainderShown ? calculateRemainder(iou, repaidAmount) : iou)}
       </AmountText>
-      {isPartlyRepaid && (
+      {isRemainderShown && (
         <AmountText variant="metadata" color="textSecondary">
           {t('ious.ofTotal', { money: formatMoney(iou) })}
         </AmountText>

@@ -13,6 +13,7 @@ import { IOU_FILTER_RULES } from '@/domain/iouFilter';
 import { countOpenIous } from '@/domain/iouTotals';
 import { useData, useSortOrder, useToday } from '@/hooks/useAppStore';
 import { useListFilter } from '@/hooks/useListFilter';
+import { DETAIL_SEPARATOR } from '@/i18n/joinDetails';
 
 import { DIRECTION_APPEARANCES, KIND_APPEARANCES } from './iouAppearance';
 import { IouFilterBar } from './IouFilterBar';
@@ -35,7 +36,7 @@ function OpenSummary() {
       {overdueCount > 0 && (
         <>
           <Emphasis color="danger">{t('common.overdueCount', { count: overdueCount })}</Emphasis>
-          {' · '}
+          {DETAIL_SEPARATOR}
         </>
       )}
       {t('ious.openCount', { count: openCount })}

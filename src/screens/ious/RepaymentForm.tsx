@@ -23,6 +23,7 @@ export function RepaymentForm(context: RepaymentContext) {
   const today = useToday();
   const { form, submitForm, maximum, nextRemainder } = useRepaymentForm(context);
   const isSettling = nextRemainder?.amount === 0;
+  const saveLabel = t(editedRepayment ? 'common.save' : 'ious.repayment.save');
 
   const confirmRepaymentDeletion = ({ id, amount, date }: Repayment) =>
     confirmDeletion({
@@ -36,12 +37,12 @@ export function RepaymentForm(context: RepaymentContext) {
 
   return (
     <FormSheet
-      title={t('ious.repayment.title')}
+      title={t(editedRepayment ? 'ious.repayment.editTitle' : 'ious.repayment.title')}
       subtitle={t(
         editedRepayment ? 'ious.repayment.remainderWithoutEdited' : 'ious.repayment.remainder',
         { money: formatMoney(maximum) },
       )}
-      submitLabel={t(isSettling ? 'ious.settle' : 'ious.repayment.save')}
+      submitLabel={isSettling ? t('ious.settle') : saveLabel}
       submitIcon={isSettling ? 'check' : undefined}
       onSubmit={submitForm}
       onDelete={editedRepayment && (() => confirmRepaymentDeletion(editedRepayment))}

@@ -25,18 +25,20 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
   const people = useSortedPeople();
   const getUsageText = useUsageText();
   const isEmpty = people.length === 0;
+  const matches = people.filter((person) => matchesQuery(person.name, query));
+  const presetName = matches.length === 0 ? query.trim() : undefined;
 
   return (
     <PageScreen
       primaryAction={{
         label: t('people.add'),
         icon: 'plus',
-        onPress: () => navigation.navigate('PersonSheet', {}),
+        onPress: () => navigation.navigate('PersonSheet', { presetName }),
       }}
     >
       <RecordList
         layout="page"
-        data={people.filter((person) => matchesQuery(person.name, query))}
+        data={matches}
         renderItem={({ item }) => <PersonRow person={item} usageText={getUsageText(item.id)} />}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={

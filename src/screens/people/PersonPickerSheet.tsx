@@ -42,14 +42,25 @@ export function PersonPickerSheet({ route, navigation }: ScreenProps<'PersonPick
   const exactMatch = matches.find((option) => isSameName(option.name, typedName));
   const isNewName = typedName !== '' && !exactMatch;
   const nameIssue = isNewName ? nameSchema.safeParse(typedName).error?.issues[0] : undefined;
-  // A query with only partial matches can be an unfinished name, so Return does not add it.
-  const isSubmittable = exactMatch !== undefined || (isNewName && matches.length === 0);
+  const bestMatch = exactMatch ?? (isNewName && matches.length === 1 ? matches[0] : undefined);
+  // A query with several partial matches can be an unfinished name, so Return does not add it.
+  const isSubmittable = bestMatch !== undefined || (isNewName && matches.length === 0);
 
   const addTypedPerson = () => runSaveAction(() => selectPerson(addPerson(typedName)));
 
   const submitQuery = () => {
-    if (exactMatch) selectPerson(exactMatch.id);
+    if (bestMatch) selectPerson(bestMatch.id);
     else if (isSubmittable && !nameIssue) addTypedPerson();
+  };
+
+  const finishSelection = () => {
+    if (bestMatch) {
+      selectPerson(bestMatch.id);
+    } else if (isNewName) {
+      const isAdded = !nameIssue && addTypedPerson();
+      if (!isAdded) return;
+    }
+    closeScreen();
   };
 
   const openPeopleScreen = () => {
@@ -63,7 +74,7 @@ export function PersonPickerSheet({ route, navigation }: ScreenProps<'PersonPick
       subtitle={
         isMultiple ? t('people.picker.chosenCount', { count: selectedIds.length }) : undefined
       }
-      primaryAction={isMultiple ? { label: t('common.done'), onPress: closeScreen } : undefined}
+      primaryAction={isMultiple ? { label: t('common.done'), onPress: finishSelection } : undefined}
       secondaryAction={{ label: t('people.picker.manage'), onPress: openPeopleScreen }}
     >
       <View style={contentStyles.sheet}>

@@ -19,7 +19,7 @@ export function PersonSheet({ route }: ScreenProps<'PersonSheet'>) {
 
   const { form, submitForm } = useSaveForm({
     schema: z.object({ name: nameSchema }),
-    defaultValues: { name: person?.name ?? '' },
+    defaultValues: { name: person?.name ?? route.params.presetName ?? '' },
     onSave: ({ name }) => (person ? renamePerson(person.id, name) : addPerson(name)),
   });
 

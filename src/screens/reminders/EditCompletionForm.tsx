@@ -49,8 +49,8 @@ export function EditCompletionForm({ reminder, history, completion }: Props) {
 
   return (
     <FormSheet
-      title={reminder.title}
-      subtitle={t('reminders.completion.editing')}
+      title={t('reminders.completion.editTitle')}
+      subtitle={reminder.title}
       submitLabel={t('common.save')}
       onSubmit={submitForm}
       onDelete={confirmCompletionDeletion}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { PageHeading, SectionHeading } from '@/components/Heading';
 import { HeroCard } from '@/components/HeroCard';
-import { TallyMarks } from '@/components/TallyMarks';
 import { Text } from '@/components/Text';
 import { getUsualGap } from '@/domain/completionGaps';
 import type { Completion, Reminder } from '@/domain/schemas/reminder';
@@ -13,6 +12,7 @@ import { useRecord } from '@/hooks/useRecord';
 import { joinDetails } from '@/i18n/joinDetails';
 import { spacing } from '@/theme/tokens';
 
+import { HistoryTally } from './HistoryTally';
 import { formatAdvanceNotice, formatFrequency } from './intervalText';
 import { ProgressRing } from './ProgressRing';
 import { getCategoryAppearance } from '../categories/categoryAppearance';
@@ -29,7 +29,7 @@ function HistoryHeading({ history }: { history: readonly Completion[] }) {
     <SectionHeading
       title={t('common.history')}
       subtitle={count === 0 ? t('reminders.detail.emptyHistory') : summary}
-      trailing={<TallyMarks count={count} />}
+      trailing={<HistoryTally count={count} />}
     />
   );
 }

@@ -11,6 +11,7 @@ import type { Reminder } from '@/domain/schemas/reminder';
 import { useData, useSortOrder } from '@/hooks/useAppStore';
 import { useListFilter } from '@/hooks/useListFilter';
 import { useRecord } from '@/hooks/useRecord';
+import { DETAIL_SEPARATOR } from '@/i18n/joinDetails';
 
 import { CategoryChips } from './CategoryChips';
 import { ReminderRow } from './ReminderRow';
@@ -34,7 +35,7 @@ function DueSummary() {
       {overdueCount > 0 && (
         <Emphasis color="danger">{t('common.overdueCount', { count: overdueCount })}</Emphasis>
       )}
-      {overdueCount > 0 && dueTodayCount > 0 && ' · '}
+      {overdueCount > 0 && dueTodayCount > 0 && DETAIL_SEPARATOR}
       {dueTodayCount > 0 && t('reminders.dueTodayCount', { count: dueTodayCount })}
     </>
   );

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/list/ListRow';
 import type { SearchResult } from '@/domain/search';
 import { highlightExcerpt, highlightText, type TextSegment } from '@/domain/searchHighlight';
 import { useFormatters } from '@/hooks/useFormatters';
+import { DETAIL_SEPARATOR } from '@/i18n/joinDetails';
 
 import { useEntryPresentation } from './useEntryPresentation';
 
@@ -56,12 +57,14 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
     <ListRow
       variant="card"
       leading={presentation.leading}
-      title={<HighlightedText segments={highlightText(entry.title.text, terms)} />}
+      title={
+        <HighlightedText segments={highlightText(presentation.title ?? entry.title.text, terms)} />
+      }
       subtitle={
         (firstDetail ?? secondDetail) && (
           <>
             {firstDetail}
-            {firstDetail && secondDetail && ' · '}
+            {firstDetail && secondDetail && DETAIL_SEPARATOR}
             {secondDetail}
           </>
         )

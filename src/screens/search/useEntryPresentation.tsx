@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
 import { IconTile } from '@/components/IconTile';
 import { SECTION_ICONS } from '@/components/sectionIcons';
+import { isPartlyRepaid } from '@/domain/repayments';
 import type { SearchEntry } from '@/domain/searchIndex';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecord } from '@/hooks/useRecord';
@@ -18,6 +19,8 @@ const LEADING_SIZE = 40;
 
 interface EntryPresentation {
   leading: ReactNode;
+  /** Replaces the title of the entry. */
+  title?: string;
   namesPrefix?: string;
   /** Shown if the entry has no names. */
   namesFallback?: string;
@@ -26,10 +29,11 @@ interface EntryPresentation {
 }
 
 /** Returns the parts of a result row that depend on the section. */
-export function useEntryPresentation({ section, record }: SearchEntry): EntryPresentation {
+export function useEntryPresentation(entry: SearchEntry): EntryPresentation {
+  const { section, record } = entry;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatDueText } = useFormatters();
+  const { formatDate, formatDueText, formatMoney } = useFormatters();
   const category = useRecord('categories', section === 'reminders' ? record.categoryId : null);
 
   switch (section) {
@@ -66,6 +70,10 @@ export function useEntryPresentation({ section, record }: SearchEntry): EntryPre
     case 'ious':
       return {
         leading: <Avatar personId={record.personId} size={LEADING_SIZE} />,
+        title:
+          record.kind === 'money' && isPartlyRepaid(record, entry.repaidAmount)
+            ? `${entry.title.text} ${t('ious.ofTotal', { money: formatMoney(record) })}`
+            : undefined,
         namesFallback: t('common.removedPerson'),
         status:
           record.settledAt === null

@@ -16,6 +16,7 @@ export function PermissionRow() {
     <FieldRow
       icon={permissionStatus === 'denied' ? 'bell-off-outline' : 'bell-outline'}
       label={t('settings.permission.label')}
+      isTitleShort
       subtitle={t(`settings.permission.status.${permissionStatus}`)}
       // As trailing content, the button wraps below large text. A screen reader reaches it only if
       // the row is not a single accessibility element.

@@ -68,12 +68,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   body: { flex: 1 },
   // The marks share a line with the name only, so that the totals have the full width.
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-  name: { maxWidth: '100%' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  name: { flex: 1 },
 }));

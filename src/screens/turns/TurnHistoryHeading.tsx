@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeading } from '@/components/Heading';
-import { TallyMarks } from '@/components/TallyMarks';
 import type { TurnEvent } from '@/domain/schemas/rotation';
 import { countTurns } from '@/domain/turnEvents';
 import { joinDetails } from '@/i18n/joinDetails';
+
+import { HistoryTally } from '../reminders/HistoryTally';
 
 export function TurnHistoryHeading({ history }: { history: readonly TurnEvent[] }) {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function TurnHistoryHeading({ history }: { history: readonly TurnEvent[] 
     <SectionHeading
       title={t('common.history')}
       subtitle={history.length === 0 ? t('turns.history.empty') : summary}
-      trailing={<TallyMarks count={doneCount} />}
+      trailing={<HistoryTally count={doneCount} />}
     />
   );
 }

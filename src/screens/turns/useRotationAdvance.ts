@@ -5,6 +5,7 @@ import { getCurrentMemberId, getNextMemberId } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
 import type { AdvanceAction } from '@/domain/turnEvents';
 import { useActions } from '@/hooks/useAppStore';
+import { usePersonName } from '@/hooks/usePersonName';
 import { useSaveAction } from '@/hooks/useSaveAction';
 
 import { useTurnText } from './useTurnText';
@@ -13,17 +14,18 @@ import { useTurnText } from './useTurnText';
 export function useRotationAdvance(): (rotation: Rotation, action: AdvanceAction) => void {
   const { t } = useTranslation();
   const { advanceRotation } = useActions();
-  const { formatCurrentMember, formatEvent } = useTurnText();
+  const { formatCurrentMember } = useTurnText();
+  const getPersonName = usePersonName();
   const runSaveAction = useSaveAction();
 
   return useCallback(
     (rotation, action) => {
-      const undoMessage = t('turns.advanced', {
-        event: formatEvent(action, getCurrentMemberId(rotation)),
+      const undoMessage = t(`turns.advanced.${action}`, {
+        name: getPersonName(getCurrentMemberId(rotation)),
         currentMember: formatCurrentMember(getNextMemberId(rotation)),
       });
       runSaveAction(() => advanceRotation(rotation.id, action), { undoMessage, hasHaptic: true });
     },
-    [advanceRotation, formatCurrentMember, formatEvent, runSaveAction, t],
+    [advanceRotation, formatCurrentMember, getPersonName, runSaveAction, t],
   );
 }

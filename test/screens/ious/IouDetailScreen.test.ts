@@ -175,3 +175,9 @@ describe('reopening the IOU of a removed person', () => {
     expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
   });
 });
+
+it('shows no progress bar without a repayment', async () => {
+  await renderIouDetail();
+
+  expect(screen.queryByRole('progressbar')).toBeNull();
+});

@@ -89,6 +89,14 @@ describe('rows', () => {
     expect(screen.getByText('Settled 8 Mar · Taxi')).toBeOnTheScreen();
   });
 
+  it('writes "settled" in lower case after the name in an item row', async () => {
+    await renderIous({ ious: [createItemIou({ ...SETTLED, personId: 'sam' })] });
+
+    await pressButton('Settled');
+
+    expect(screen.getByText('Sam · settled 8 Mar')).toBeOnTheScreen();
+  });
+
   it('mounts at most 60 of 500 rows', async () => {
     const ious = Array.from({ length: 500 }, (_, index) => createSamIou({ id: `iou-${index}` }));
 

@@ -97,7 +97,7 @@ describe('a saved repayment of 5', () => {
     await openSavedRepayment();
     await enterText('Amount', '19');
 
-    await pressButton('Save payment');
+    await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: '$1.00' })).toBeOnTheScreen();
   });
@@ -127,7 +127,7 @@ describe('a saved repayment of 5', () => {
     const app = await openSavedRepayment(createSamIou(SETTLED));
     await enterText('Amount', '6');
 
-    await pressButton('Save payment');
+    await pressButton('Save');
 
     expect(app.getStoredData()).toMatchObject({ ious: [SETTLED], repayments: [{ amount: 6 }] });
   });

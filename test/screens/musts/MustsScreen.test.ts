@@ -25,6 +25,14 @@ describe('the list', () => {
     expect(screen.getByText('2 to try')).toBeOnTheScreen();
   });
 
+  it('groups the digits of a count above 999', async () => {
+    await renderMustsTab(
+      Array.from({ length: 1200 }, (_, index) => createMust({ id: `must-${index}` })),
+    );
+
+    expect(screen.getByText('1,200 to try')).toBeOnTheScreen();
+  });
+
   it('shows the type and the recommender in a row', async () => {
     await renderMustsTab();
 

@@ -98,3 +98,12 @@ describe('adding a person', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mei');
   });
 });
+
+it('prefills Add person with a query that has no match', async () => {
+  await renderPeople({ people: createPeople(...'ABCDEFGHIJ') });
+  await enterText('Search people', 'Sam');
+
+  await pressButton('Add person');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam');
+});

@@ -107,8 +107,8 @@ describe('deleting a person in use', () => {
   );
 
   it.each([
-    ['Remove them from what’s listed here first.', { shoutGroups: [createShoutGroup()] }],
-    ['Settle what’s listed here first.', { ious: [createItemIou()] }],
+    ['Remove them from these first.', { shoutGroups: [createShoutGroup()] }],
+    ['Settle these first.', { ious: [createItemIou()] }],
     ['Remove them as a member and settle their IOUs first.', recordsInEverySection],
   ])('shows the instruction "%s"', async (expectedMessage, data) => {
     await renderPersonDetail(data);

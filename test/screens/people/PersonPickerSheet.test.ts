@@ -97,6 +97,37 @@ describe('the member picker', () => {
     expect(app.getStoredData().people).toEqual(people);
   });
 
+  it('selects the only partial match on submit', async () => {
+    await submitQuery('Mei');
+
+    expect(getOptionNames('checkbox', { checked: true })).toEqual(['Mei Lin']);
+  });
+
+  it.each(['Sam', 'Zoë'])('makes the typed name %p a member on Done', async (name) => {
+    await enterText(SEARCH_LABEL, name);
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: `Remove ${name}` })).toBeOnTheScreen();
+  });
+
+  it('stays open on Done if the typed name is invalid', async () => {
+    await enterText(SEARCH_LABEL, 'x'.repeat(41));
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Use 40 characters or fewer')).toBeOnTheScreen();
+  });
+
+  it('stays open on Done if the typed name cannot be saved', async () => {
+    app.storage.remainingWriteCount = 0;
+    await enterText(SEARCH_LABEL, 'Sam');
+
+    await pressButton('Done');
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('Sam');
+  });
+
   it('ignores a blank name on submit', async () => {
     await submitQuery('  ');
 

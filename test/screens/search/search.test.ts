@@ -11,7 +11,7 @@ import {
   pressButton,
   pressTab,
 } from '../../support/interactions';
-import { createMoneyIou, createMust, createPeople } from '../../support/records';
+import { createMoneyIou, createMust, createPeople, createRepayment } from '../../support/records';
 import { renderApp } from '../../support/renderApp';
 
 async function searchFor(query, data = FORMAT_1_DATA) {
@@ -176,4 +176,15 @@ it.each(['1,250', '$1,250.50', '1250.50'])('finds an IOU of 1250.5 by %p', async
   await enterText('Search', query);
 
   expect(screen.getByText('$1,250.50')).toBeOnTheScreen();
+});
+
+it.each(['200', '125'])('shows the remainder of a partly repaid IOU found by %p', async (query) => {
+  const ious = [createMoneyIou({ amount: 200 })];
+  const repayments = [createRepayment({ amount: 75 })];
+  await renderApp({ data: { people: createPeople('A'), ious, repayments } });
+  await pressButton('Search');
+
+  await enterText('Search', query);
+
+  expect(screen.getByText('$125.00 of $200.00')).toBeOnTheScreen();
 });

@@ -50,7 +50,7 @@ describe('editing a group', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText('Add at least 2 people')).toBeOnTheScreen();
+    expect(screen.getByText('Add at least two people')).toBeOnTheScreen();
     expect(app.getStoredData().shoutGroups).toEqual([createShoutGroup()]);
   });
 

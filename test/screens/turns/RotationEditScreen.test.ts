@@ -45,7 +45,7 @@ describe('a new rotation', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText('Add at least 2 people')).toBeOnTheScreen();
+    expect(screen.getByText('Add at least two people')).toBeOnTheScreen();
   });
 
   it('keeps the draft when the save fails', async () => {

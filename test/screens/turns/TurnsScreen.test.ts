@@ -3,7 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { OWNER_ID } from '@/domain/schemas/person';
 
 import { renderTurnsTab } from './renderTurns';
-import { advanceTime, getTexts, pressButton, selectMenuItem } from '../../support/interactions';
+import {
+  advanceTime,
+  getTexts,
+  pressButton,
+  pressTab,
+  selectMenuItem,
+} from '../../support/interactions';
 import { createRotation, createTurnEvent } from '../../support/records';
 
 const TWO_ROTATIONS = [createRotation(), createRotation({ id: 'dishes', name: 'Dishes' })];
@@ -29,6 +35,17 @@ describe('the list', () => {
 
     expect(getTexts(/^(Bins out|Dishes)$/)).toEqual(['Dishes', 'Bins out']);
   });
+});
+
+it('keeps the sort order after a restart', async () => {
+  const turnEvents = [createTurnEvent({ rotationId: 'dishes' })];
+  const app = await renderTurnsTab({ rotations: TWO_ROTATIONS, turnEvents });
+  await selectMenuItem('Sort by', 'Latest activity');
+
+  await app.restartApp();
+  await pressTab('Turns');
+
+  expect(getTexts(/^(Bins out|Dishes)$/)).toEqual(['Dishes', 'Bins out']);
 });
 
 describe('a card', () => {
@@ -62,7 +79,7 @@ describe('Done on a card', () => {
 
     await pressButton('Mark Bins out done');
 
-    expect(screen.getByText('A done. You’re up')).toBeOnTheScreen();
+    expect(screen.getByText('A did it. You’re up')).toBeOnTheScreen();
   });
 
   it('saves once when the second tap of a double tap reaches another card', async () => {
@@ -75,13 +92,21 @@ describe('Done on a card', () => {
     expect(app.getStoredData().turnEvents).toMatchObject([{ rotationId: 'dishes' }]);
   });
 
-  it('shows the error and keeps the current member when the save fails', async () => {
+  it('shows the error when the save fails', async () => {
     const app = await renderTurnsTab();
     app.storage.remainingWriteCount = 0;
 
     await pressButton('Mark Bins out done');
 
     expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+  });
+
+  it('keeps the current member when the save fails', async () => {
+    const app = await renderTurnsTab();
+    app.storage.remainingWriteCount = 0;
+
+    await pressButton('Mark Bins out done');
+
     expect(screen.getByText('Up now: A')).toBeOnTheScreen();
   });
 });
