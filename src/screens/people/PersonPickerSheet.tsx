@@ -42,7 +42,8 @@ export function PersonPickerSheet({ route, navigation }: ScreenProps<'PersonPick
   const exactMatch = matches.find((option) => isSameName(option.name, typedName));
   const isNewName = typedName !== '' && !exactMatch;
   const nameIssue = isNewName ? nameSchema.safeParse(typedName).error?.issues[0] : undefined;
-  const bestMatch = exactMatch ?? (isNewName && matches.length === 1 ? matches[0] : undefined);
+  const unselectedMatch = matches.find((option) => !selectedIds.includes(option.id));
+  const bestMatch = isNewName && matches.length === 1 ? unselectedMatch : exactMatch;
   // A query with several partial matches can be an unfinished name, so Return does not add it.
   const isSubmittable = bestMatch !== undefined || (isNewName && matches.length === 0);
 

@@ -111,6 +111,15 @@ describe('the member picker', () => {
     expect(screen.getByRole('button', { name: `Remove ${name}` })).toBeOnTheScreen();
   });
 
+  it('adds a typed name on Done if its only partial match is already selected', async () => {
+    await pressControl('checkbox', 'Mei Lin');
+    await enterText(SEARCH_LABEL, 'Mei');
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: 'Remove Mei' })).toBeOnTheScreen();
+  });
+
   it('stays open on Done if the typed name is invalid', async () => {
     await enterText(SEARCH_LABEL, 'x'.repeat(41));
 
