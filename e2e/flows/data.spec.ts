@@ -33,21 +33,25 @@ test('keeps data restored from the recovery screen after a reload', async ({ pag
   await expect(getControl(page, 'button', /^Dentist check-up/)).toBeVisible();
 });
 
-test('keeps the search field focused when a keystroke resets the scroll position', async ({
-  page,
-}) => {
-  await openPreview(page, { fixture: 'sample' });
-  await pressButton(page, 'Search');
-  await enterText(page, 'Search', 'a');
-  await getControl(page, 'button', /^Clean gutters/).hover();
-  await page.mouse.wheel(0, 2000);
-  await expect(getControl(page, 'heading', 'Musts')).toBeInViewport();
-  const searchField = getControl(page, 'textbox', 'Search');
+test.describe('a keystroke in a scrolled search', () => {
+  test.beforeEach(async ({ page }) => {
+    await openPreview(page, { fixture: 'sample' });
+    await pressButton(page, 'Search');
+    await enterText(page, 'Search', 'a');
+    await getControl(page, 'button', /^Clean gutters/).hover();
+    await page.mouse.wheel(0, 2000);
+    await expect(getControl(page, 'heading', 'Musts')).toBeInViewport();
 
-  await searchField.fill('e');
+    await enterText(page, 'Search', 'e');
+  });
 
-  await expect(getControl(page, 'heading', 'People')).toBeInViewport();
-  await expect(searchField).toBeFocused();
+  test('resets the scroll position', async ({ page }) => {
+    await expect(getControl(page, 'heading', 'People')).toBeInViewport();
+  });
+
+  test('keeps the search field focused', async ({ page }) => {
+    await expect(getControl(page, 'textbox', 'Search')).toBeFocused();
+  });
 });
 
 test('shows the results of the whole query after fast typing', async ({ page }) => {

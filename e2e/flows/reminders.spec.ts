@@ -52,3 +52,27 @@ test.describe('swiping a row', () => {
     await expect(getControl(page, 'heading', 'History')).toBeVisible();
   });
 });
+
+for (const [reducedMotion, expectedCount] of [
+  ['no-preference', 1],
+  ['reduce', 0],
+]) {
+  test(`a completion has ${expectedCount} check animations with reducedMotion=${reducedMotion}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await openPreview(page, { fixture: 'sample' });
+    const checkbox = getControl(page, 'checkbox', 'Mark Clean gutters done');
+    await checkbox.click();
+
+    await pressButton(page, 'Mark done');
+
+    await expect(checkbox).toBeChecked();
+    const animationNames = await checkbox
+      .locator('*')
+      .evaluateAll((elements) =>
+        elements.map((element) => getComputedStyle(element).animationName),
+      );
+    expect(animationNames.filter((name) => name !== 'none')).toHaveLength(expectedCount);
+  });
+}

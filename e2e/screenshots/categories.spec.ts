@@ -1,6 +1,13 @@
 import { enterText, openPreview, pressButton, test } from '../support/preview';
 import { captureScreen } from '../support/screenshots';
 
+test('no categories', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Categories/);
+  await captureScreen(page, 'categories/empty');
+});
+
 for (const fixture of ['sample', 'longText']) {
   test(`category screens with the ${fixture} fixture`, async ({ page }) => {
     await openPreview(page, { fixture });

@@ -57,6 +57,13 @@ test('must list states', async ({ page }) => {
   await captureScreen(page, 'musts/swipe');
 });
 
+test('recommender picker', async ({ page }) => {
+  await openTab(page, 'Musts', { fixture: 'sample' });
+  await pressButton(page, 'Add must');
+  await pressButton(page, /^Recommended by: /);
+  await captureScreen(page, 'musts/recommender-picker');
+});
+
 test('hundreds of musts', async ({ page }) => {
   await openTab(page, 'Musts', { fixture: 'large' });
   await captureScreen(page, 'musts/list-large');

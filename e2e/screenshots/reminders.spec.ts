@@ -47,7 +47,9 @@ test('history sheets', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, /^6 Jan 2026/);
   await captureScreen(page, 'reminders/edit-entry');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'reminders/delete-entry-dialog');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Mark done');
   await pressButton(page, 'Pick a date');
   await enterText(page, 'Done on picker', '2025-08-01');
@@ -64,6 +66,12 @@ test('list states', async ({ page }) => {
   await page.mouse.up();
   await pressButton(page, 'Mark done');
   await captureScreen(page, 'reminders/undo');
+});
+
+test('swipe to delete', async ({ page }) => {
+  await openPreview(page, { fixture: 'sample' });
+  await startDrag(getControl(page, 'button', /^Clean gutters/), -110, 0);
+  await captureScreen(page, 'reminders/swipe-delete');
 });
 
 test('hundreds of reminders', async ({ page }) => {

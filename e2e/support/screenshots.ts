@@ -1,6 +1,9 @@
+import { expect } from '@playwright/test';
+
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 640 }, insets: { top: 24, bottom: 0 } };
 const LAYOUT_DURATION_MS = 350;
+const STABILITY_INTERVAL_MS = 150;
 
 async function emulatePhone(page, { viewport, insets }) {
   const session = await page.context().newCDPSession(page);
@@ -33,8 +36,24 @@ function restoreText() {
     delete element.dataset.textIndex;
 }
 
+/** Runs in the page. Resolves to whether no element moves or resizes within `intervalMs`. */
+async function isLayoutStable(intervalMs) {
+  const serializeLayout = () =>
+    JSON.stringify(
+      Array.from(document.querySelectorAll('#root div'), (element) =>
+        element.getBoundingClientRect(),
+      ),
+    );
+  const initialLayout = serializeLayout();
+  await new Promise((resolve) => setTimeout(resolve, intervalMs));
+  // Resize observers run once per frame.
+  await new Promise(requestAnimationFrame);
+  return serializeLayout() === initialLayout;
+}
+
 async function saveScreenshot(page, fileName) {
   await page.waitForTimeout(LAYOUT_DURATION_MS);
+  await expect.poll(() => page.evaluate(isLayoutStable, STABILITY_INTERVAL_MS)).toBe(true);
   await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 

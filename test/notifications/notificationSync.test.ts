@@ -10,7 +10,7 @@ import {
   launchSync,
   toDefaultFireTimes,
 } from './support';
-import { createPeople, createRepayment } from '../support/records';
+import { createIouInput, createPeople } from '../support/records';
 
 async function getDueFireTimes(notifier) {
   return getFireTimes(filterByKind(await notifier.listPending(), 'due'));
@@ -58,15 +58,15 @@ it('clears notificationId when notify is turned off', async () => {
 });
 
 it.each([
-  ['ious', [createNotifyingIou({ amount: 30 })], 'A owes you $30.00'],
-  ['repayments', [createRepayment({ amount: 5 })], 'A owes you $15.00'],
-  ['people', [{ ...createPeople('A')[0], name: 'Sam' }], 'Sam owes you $20.00'],
-])('updates an IOU notification after a change to %s', async (key, records, expectedTitle) => {
-  const { store, getData, notifier } = await launchSync({
+  ['updateIou', ['loan', createIouInput(createNotifyingIou({ amount: 30 }))], 'A owes you $30.00'],
+  ['addRepayment', ['loan', { amount: 5, date: '2027-03-05', note: '' }], 'A owes you $15.00'],
+  ['renamePerson', ['a', 'Sam'], 'Sam owes you $20.00'],
+])('updates an IOU notification after %s', async (actionName, actionArguments, expectedTitle) => {
+  const { actions, notifier } = await launchSync({
     data: { people: createPeople('A'), ious: [createNotifyingIou()] },
   });
 
-  store.setState({ data: { ...getData(), [key]: records } });
+  actions[actionName](...actionArguments);
   await flushPromises();
 
   expect(notifier.pending.get('iou:loan').title).toBe(expectedTitle);

@@ -5,6 +5,7 @@ import {
   flushPromises,
   launchSync,
 } from './support';
+import { createIouInput, createPeople } from '../support/records';
 
 const notifyingData = { reminders: [createNotifyingReminder()], ious: [createNotifyingIou()] };
 
@@ -38,9 +39,9 @@ describe('on a store change', () => {
   });
 
   it('prompts when a notifying IOU is saved', async () => {
-    const { store, getData, notifier } = await launchBeforePrompt();
+    const { actions, notifier } = await launchBeforePrompt({ people: createPeople('A') });
 
-    store.setState({ data: { ...getData(), ious: [createNotifyingIou()] } });
+    actions.addIou(createIouInput(createNotifyingIou()));
     await flushPromises();
 
     expect(notifier.requestPermission).toHaveBeenCalledTimes(1);

@@ -30,17 +30,33 @@ it('settles on the current value of today', () => {
   expect(loadData(storage).data.ious[0].settledAt).toBe('2027-04-02');
 });
 
-it.each([0, 1, 2])(
-  'keeps both collections when a settling repayment fails after %i writes',
-  (writeCount) => {
-    const { actions, storage, getData } = createIouStore();
-    const previousData = getData();
-    const input = { amount: 20, date: '2027-03-05', note: '' };
-    storage.remainingWriteCount = writeCount;
+describe('a settling repayment', () => {
+  const input = { amount: 20, date: '2027-03-05', note: '' };
+  // Two backups, the journal, two collections and the removal of the journal.
+  const COMMIT_WRITE_COUNT = 6;
 
-    expect(() => actions.updateRepayment('repayment', input)).toThrow('Write failed');
+  it.each([...Array(COMMIT_WRITE_COUNT).keys()])(
+    'keeps both collections when it fails after %i writes',
+    (writeCount) => {
+      const { actions, storage, getData } = createIouStore();
+      const previousData = getData();
+      storage.remainingWriteCount = writeCount;
 
-    storage.remainingWriteCount = Infinity;
-    expect(loadData(storage).data).toEqual(previousData);
-  },
-);
+      expect(() => actions.updateRepayment('repayment', input)).toThrow('Write failed');
+
+      expect(loadData(storage).data).toEqual(previousData);
+    },
+  );
+
+  it('is stored when only the removal of its backups fails', () => {
+    const { actions, storage } = createIouStore();
+    storage.remainingWriteCount = COMMIT_WRITE_COUNT;
+
+    actions.updateRepayment('repayment', input);
+
+    expect(loadData(storage).data).toMatchObject({
+      ious: [{ status: 'settled' }, { status: 'open' }],
+      repayments: [],
+    });
+  });
+});

@@ -66,6 +66,14 @@ describe('Delete all data', () => {
     await pressButton('Delete all');
 
     expect(app.getStoredData()).toEqual(createData());
+  });
+
+  it('reports the deletion', async () => {
+    await openSettings();
+    await pressButton('Delete all data');
+
+    await pressButton('Delete all');
+
     expect(screen.getByText('All data deleted')).toBeOnTheScreen();
   });
 

@@ -55,13 +55,21 @@ describe('preview', () => {
     expect(screen.getByText('backup.json')).toBeOnTheScreen();
   });
 
-  it('shows progress and no actions while a file is read', async () => {
+  it('shows progress while a file is read', async () => {
     const app = await chooseFile(FORMAT_1_TEXT);
     app.files.pickedFile.readBytes = () => new Promise(() => {});
 
     await pressButton('Change file');
 
     expect(screen.getByText('Checking the file…')).toBeOnTheScreen();
+  });
+
+  it('offers no action while a file is read', async () => {
+    const app = await chooseFile(FORMAT_1_TEXT);
+    app.files.pickedFile.readBytes = () => new Promise(() => {});
+
+    await pressButton('Change file');
+
     expect(screen.queryByRole('button', { name: /Restore|Change file/ })).toBeNull();
   });
 });
@@ -126,10 +134,15 @@ describe('restore', () => {
 });
 
 describe('an invalid file', () => {
-  it('shows the cause and no Restore button', async () => {
+  it('shows the cause', async () => {
     await chooseFile(FORMAT_1_TEXT.slice(0, 500));
 
     expect(screen.getByRole('alert')).toHaveTextContent(/This file is cut short or damaged/);
+  });
+
+  it('offers no Restore button', async () => {
+    await chooseFile(FORMAT_1_TEXT.slice(0, 500));
+
     expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
   });
 

@@ -63,6 +63,15 @@ describe('a new IOU', () => {
     expect(screen.getByRole('button', { name: 'Currency: NZD' })).toBeOnTheScreen();
   });
 
+  it('defaults to USD without a device currency or a used one', async () => {
+    const locale = { languageTag: 'en-AU', currencyCode: null, uses24HourClock: false };
+    await renderIous({}, { locale });
+
+    await pressButton('Add IOU');
+
+    expect(screen.getByRole('button', { name: 'Currency: USD' })).toBeOnTheScreen();
+  });
+
   it('is saved as an item after an error in the amount', async () => {
     const app = await renderIous();
     await enterNewIou();

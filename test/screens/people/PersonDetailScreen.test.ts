@@ -158,7 +158,7 @@ it('names only the first 15 of 500 IOUs that block a deletion', async () => {
   await pressButton('Delete A');
 
   expect(getTexts(/^(Owes you \$20.00 · Taxi|and \d+ more)$/)).toEqual([
-    ...Array(15).fill('Owes you $20.00 · Taxi'),
+    ...Array(15).fill('Owes you $20.00\u00a0· Taxi'),
     'and 485 more',
   ]);
 });

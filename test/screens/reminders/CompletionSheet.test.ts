@@ -33,12 +33,19 @@ it('counts the characters of the note', async () => {
   expect(screen.getByText('10/500')).toBeOnTheScreen();
 });
 
-it('keeps a 501-character note and shows its field error', async () => {
+it('shows a field error for a 501-character note', async () => {
   await enterText('Note', 'x'.repeat(501));
 
   await pressButton('Mark done');
 
   expect(screen.getByText('Use 500 characters or fewer')).toBeOnTheScreen();
+});
+
+it('keeps a rejected 501-character note', async () => {
+  await enterText('Note', 'x'.repeat(501));
+
+  await pressButton('Mark done');
+
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('x'.repeat(501));
 });
 

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { lightColors } from '@/theme/colors';
+
 import {
   advanceTime,
   enterForeground,
@@ -51,6 +53,16 @@ it('shows the due text of each row', async () => {
     'today · every year',
     'in 12 days · every year',
   ]);
+});
+
+it.each([
+  ['Test alarms', 'danger'],
+  ['3 days overdue', 'danger'],
+  ['Clean gutters', 'text'],
+])('shows %p in the %s colour, so that only an overdue row is red', async (text, colorRole) => {
+  await renderApp({ data });
+
+  expect(screen.getByText(text)).toHaveStyle({ color: lightColors[colorRole] });
 });
 
 it('counts overdue and due reminders in the tab badge', async () => {
