@@ -30,7 +30,7 @@ export function isPersonInUse({ shoutGroups, rotations, openIous }: PersonUsage)
   return shoutGroups.length + rotations.length + openIous.length > 0;
 }
 
-export type UsageCounts = Record<keyof PersonUsage, number>;
+type UsageCounts = Record<keyof PersonUsage, number>;
 
 /** Returns the counts of each person who is in use, in one pass over the records. */
 export function countUsageByPerson({
