@@ -3,11 +3,15 @@ import { createReminder } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 const UNDO_DURATION_MS = 6000;
+const TAB_PRELOAD_DURATION_MS = 3000;
 
 let app;
 
 beforeEach(async () => {
   app = await renderApp({ data: { reminders: [createReminder()] } });
+  // Each preloaded tab changes the navigation state, which restarts the delay of the check.
+  await advanceTime(TAB_PRELOAD_DURATION_MS);
+  await advanceTime();
   app.applyTimeZoneChange.mockClear();
 });
 

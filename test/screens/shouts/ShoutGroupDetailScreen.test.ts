@@ -48,7 +48,7 @@ describe('the history', () => {
   it('lists shouts newest first', async () => {
     await renderGroupDetail({ shouts });
 
-    expect(getTexts(/^[ABC] · /)).toEqual(['B · $7.00', 'A · $18.00', 'C · $9.00']);
+    expect(getTexts(/^[ABC] · /)).toEqual(['B\u00a0· $7.00', 'A\u00a0· $18.00', 'C\u00a0· $9.00']);
   });
 
   it('keeps the shout of a former member', async () => {
