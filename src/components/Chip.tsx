@@ -18,17 +18,9 @@ interface Props {
   icon?: IconName;
   /** The fill when unselected: `card` on a tinted page, `surface` on a plain page. */
   fill?: 'card' | 'surface';
-  accessibilityLabel?: string;
 }
 
-export function Chip({
-  label,
-  onPress,
-  isSelected = false,
-  icon,
-  fill = 'surface',
-  accessibilityLabel,
-}: Props) {
+export function Chip({ label, onPress, isSelected = false, icon, fill = 'surface' }: Props) {
   const colors = useColors();
   const labelColor = isSelected ? colors.onAccent : colors.text;
 
@@ -40,7 +32,7 @@ export function Chip({
           onPress={() => onPress()}
           selected={isSelected}
           showSelectedCheck={false}
-          accessibilityLabel={accessibilityLabel ?? label}
+          accessibilityLabel={label}
           icon={icon && (() => <Icon name={icon} size={iconSize.chip} color={labelColor} />)}
           hitSlop={HIT_SLOP}
           rippleColor="transparent"
@@ -86,7 +78,7 @@ const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.sm,
+    columnGap: 5,
     rowGap: spacing.md,
     paddingVertical: HIT_SLOP,
   },

@@ -13,6 +13,8 @@ export interface FieldRowProps extends Omit<ListRowProps, 'title' | 'leading' | 
   label: string;
   /** Shown in bold at the end of the row, unless `trailing` replaces it. Null shows "None". */
   value?: string | null;
+  /** Replaces "None". */
+  placeholder?: string;
 }
 
 /** A row with an icon, a label and a value, as used in editors, detail screens and Settings. */
@@ -20,13 +22,14 @@ export function FieldRow({
   icon,
   label,
   value,
+  placeholder,
   trailing,
   titleColor = 'text',
   ...rowProps
 }: FieldRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const valueText = value === null ? t('common.none') : value;
+  const valueText = value === null ? (placeholder ?? t('common.none')) : value;
 
   return (
     <ListRow

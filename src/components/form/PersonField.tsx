@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePersonName } from '@/hooks/usePersonName';
@@ -18,6 +19,7 @@ interface Props {
 
 /** An editor row that opens the person picker. */
 export function PersonField({ field, label, mode }: Props) {
+  const { t } = useTranslation();
   const getPersonName = usePersonName();
   const personId = field.state.value;
   const openPicker = usePersonPicker({
@@ -31,6 +33,7 @@ export function PersonField({ field, label, mode }: Props) {
       <FieldRow
         icon="account-outline"
         label={label}
+        placeholder={mode === 'required' ? t('form.choose') : undefined}
         value={personId === null ? null : getPersonName(personId)}
         onPress={openPicker}
         trailing={

@@ -10,6 +10,7 @@ import { inset, minHeight, spacing } from '@/theme/tokens';
 
 import { Button } from '../Button';
 import { FormScrollContext, useFormScroll } from '../form/useFormScroll';
+import { IconButton } from '../IconButton';
 import { TextButton } from '../TextButton';
 import { contentStyles } from './contentStyles';
 import { SaveErrorNotice } from './SaveErrorNotice';
@@ -17,9 +18,11 @@ import { ScrollViewRefContext } from './ScrollViewRefContext';
 
 interface Props extends PropsWithChildren {
   onSubmit: () => Promise<void>;
+  /** For a record that has no detail screen to delete it from. */
+  deleteAction?: { label: string; onPress: () => void };
 }
 
-export function EditorScreen({ onSubmit, children }: Props) {
+export function EditorScreen({ onSubmit, deleteAction, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -38,6 +41,14 @@ export function EditorScreen({ onSubmit, children }: Props) {
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <TextButton label={t('common.cancel')} onPress={closeScreen} />
+        <View style={styles.spacer} />
+        {deleteAction && (
+          <IconButton
+            icon="trash-can-outline"
+            accessibilityLabel={deleteAction.label}
+            onPress={deleteAction.onPress}
+          />
+        )}
         <Button
           label={t('common.save')}
           variant="brand"
@@ -66,8 +77,9 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.card },
   header: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    gap: spacing.md,
     padding: spacing.md,
     paddingRight: inset.page,
   },
+  spacer: { flex: 1 },
 }));

@@ -25,23 +25,19 @@ export function FeedbackBar() {
     <>
       {toast && (
         <View accessible role="alert" style={[styles.bar, isError && styles.errorBar]}>
-          <Text
-            weight="medium"
-            color={isError ? 'onDangerFill' : 'onAccent'}
-            style={styles.message}
-          >
+          <Text weight="medium" color={isError ? 'onDangerFill' : 'card'} style={styles.message}>
             {toast.message}
           </Text>
         </View>
       )}
       {undoOffer && (
         <View style={styles.bar}>
-          <Text color="onAccent" numberOfLines={3} style={styles.message}>
+          <Text color="card" numberOfLines={3} style={styles.message}>
             {undoOffer.message}
           </Text>
           <TextButton
             label={t('common.undo')}
-            color="onAccent"
+            color="card"
             onPress={() => runSaveAction(undoChange)}
           />
         </View>
@@ -58,7 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.xl,
     paddingRight: spacing.xs,
     borderRadius: radius.button,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.text,
   },
   errorBar: { backgroundColor: colors.dangerFill },
   message: { flex: 1, marginVertical: spacing.lg },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type SectionName, SORT_ORDERS } from '@/domain/schemas/settings';
-import { useActions, useData } from '@/hooks/useAppStore';
+import { useActions, useSortOrder } from '@/hooks/useAppStore';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { useServices } from '@/services/ServicesContext';
 
@@ -12,7 +12,7 @@ export function SortMenu({ section }: { section: SectionName }) {
   const { Menu } = useServices();
   const { setSortOrder } = useActions();
   const runSaveAction = useSaveAction({ isRepeatable: true });
-  const selectedOrder = useData('settings').sortOrders[section];
+  const selectedOrder = useSortOrder(section);
 
   return (
     <Menu

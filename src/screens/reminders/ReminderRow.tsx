@@ -8,6 +8,7 @@ import type { Reminder } from '@/domain/schemas/reminder';
 import { useActions, useAppState, useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { DETAIL_SEPARATOR } from '@/i18n/joinDetails';
 
 import { formatFrequency } from './intervalText';
 import { ProgressRing } from './ProgressRing';
@@ -35,7 +36,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
       subtitle={
         <>
           {nextDue > today ? dueText : <Emphasis color={color}>{dueText}</Emphasis>}
-          {` · ${formatFrequency(t, reminder)}`}
+          {DETAIL_SEPARATOR + formatFrequency(t, reminder)}
         </>
       }
       // The key stops a recycled row from animating from another reminder's progress.
@@ -43,7 +44,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
       checkbox={{
         isChecked: isJustCompleted,
         accessibilityLabel: t('common.markRecordDone', { name: title }),
-        onPress: isJustCompleted ? () => runSaveAction(undoChange) : openCompletionSheet,
+        onPress: () => runSaveAction(isJustCompleted ? undoChange : openCompletionSheet),
       }}
       swipeAction={{ label: t('common.done'), icon: 'check', onCommit: openCompletionSheet }}
       onDelete={() => confirmDeletion(reminder)}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import {
@@ -96,4 +96,14 @@ it('accepts a rejected date once it has become today', async () => {
   await pressButton('Mark done');
 
   expect(app.getStoredData().reminders[0].lastDoneAt).toBe('2027-03-11');
+});
+
+it('opens no sheet when a checked row is tapped twice', async () => {
+  await pressButton('Mark done');
+  const checkbox = screen.getByRole('checkbox', { name: 'Mark Clean gutters done' });
+
+  fireEvent.press(checkbox);
+  await pressControl('checkbox', 'Mark Clean gutters done');
+
+  expect(screen.queryByText('Done on')).not.toBeOnTheScreen();
 });
