@@ -30,6 +30,8 @@ const SCREEN_PATHS = {
   'person detail': ['Reminders', 'Settings', /^People/, /^Sam/],
 };
 
+test.use({ viewport: { width: 320, height: 640 } });
+
 for (const [screenName, [tabName, ...buttonNames]] of Object.entries(SCREEN_PATHS)) {
   test(`${screenName} has only named controls with a 44 pt target`, async ({ page }) => {
     await openPreview(page, { fixture: 'sample' });

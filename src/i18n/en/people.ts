@@ -13,12 +13,12 @@ export const people = {
     message: 'Check the spelling, or add them as a new person.',
   },
   usage: {
-    shoutGroups_one: '{{count}} shout group',
-    shoutGroups_other: '{{count}} shout groups',
-    rotations_one: '{{count}} rotation',
-    rotations_other: '{{count}} rotations',
-    openIous_one: '{{count}} open IOU',
-    openIous_other: '{{count, number}} open IOUs',
+    shoutGroups_one: '{{count}}\u00a0shout group',
+    shoutGroups_other: '{{count}}\u00a0shout groups',
+    rotations_one: '{{count}}\u00a0rotation',
+    rotations_other: '{{count}}\u00a0rotations',
+    openIous_one: '{{count}}\u00a0open IOU',
+    openIous_other: '{{count, number}}\u00a0open IOUs',
   },
   deleteMessage:
     'Any past shouts, turns, settled IOUs and recommendations stay, and show “Removed person”.',

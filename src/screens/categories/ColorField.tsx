@@ -48,7 +48,14 @@ export function ColorField({ field }: { field: FormField<PaletteName> }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingTop: spacing.xs },
+  // On a narrow phone, the minimum width extends the row into the page insets.
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: CATEGORY_COLORS.length * minHeight.touchTarget,
+    paddingTop: spacing.xs,
+  },
   cell: {
     flex: 1,
     minHeight: minHeight.touchTarget,
