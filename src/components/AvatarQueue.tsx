@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTransitionStyle } from '@/hooks/useTransitionStyle';
 import { createThemedStyles, useColors } from '@/theme/ThemeContext';
 import { duration, radius, spacing } from '@/theme/tokens';
 
@@ -13,7 +14,8 @@ import { Text } from './Text';
 const MAX_AVATAR_COUNT = 4;
 /** From this window width, three avatars with chevrons fit beside a card's button. */
 const MIN_WIDE_WINDOW_WIDTH = 350;
-const LAYOUT_TRANSITION = LinearTransition.duration(duration.standard);
+const AVATAR_SIZE = 28;
+const CHEVRON_SIZE = 16;
 
 /** The avatars are separated by chevrons if they fit beside a card's button, and overlap if not. */
 export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
@@ -25,6 +27,8 @@ export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
   const visibleIds = personIds.slice(0, MAX_AVATAR_COUNT);
   const hiddenCount = personIds.length - visibleIds.length;
   const isOverlapping = visibleIds.length > (width < MIN_WIDE_WINDOW_WIDTH ? 2 : 3);
+  const avatarSpacing = AVATAR_SIZE + (isOverlapping ? -spacing.xs : CHEVRON_SIZE);
+  const transitionStyle = useTransitionStyle('transform', duration.standard);
 
   return (
     <View
@@ -35,18 +39,27 @@ export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
       <Text variant="metadata" color="textSecondary" style={styles.prefix}>
         {t('common.queuePrefix')}
       </Text>
-      {visibleIds.map((personId, index) => (
-        <Animated.View
-          key={personId}
-          layout={LAYOUT_TRANSITION}
-          style={isOverlapping ? styles.overlappingAvatar : styles.row}
-        >
-          <Avatar personId={personId} size={28} />
-          {!isOverlapping && index < visibleIds.length - 1 && (
-            <Icon name="chevron-right" size={16} color={colors.textTertiary} />
-          )}
-        </Animated.View>
-      ))}
+      <View
+        style={[styles.avatars, { width: AVATAR_SIZE + (visibleIds.length - 1) * avatarSpacing }]}
+      >
+        {visibleIds.map((personId, index) => (
+          <Animated.View
+            key={personId}
+            style={[
+              styles.avatar,
+              transitionStyle,
+              { transform: [{ translateX: index * avatarSpacing }] },
+            ]}
+          >
+            <View style={styles.outline}>
+              <Avatar personId={personId} size={AVATAR_SIZE} />
+            </View>
+            {!isOverlapping && index < visibleIds.length - 1 && (
+              <Icon name="chevron-right" size={CHEVRON_SIZE} color={colors.textTertiary} />
+            )}
+          </Animated.View>
+        ))}
+      </View>
       {hiddenCount > 0 && (
         <Text variant="label" color="textSecondary" style={styles.hiddenCount}>
           +{hiddenCount}
@@ -59,8 +72,10 @@ export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   prefix: { marginRight: spacing.md },
-  overlappingAvatar: {
-    marginHorizontal: -spacing.xs,
+  avatars: { height: AVATAR_SIZE },
+  avatar: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
+  outline: {
+    margin: -spacing.xxs,
     padding: spacing.xxs,
     borderRadius: radius.pill,
     backgroundColor: colors.card,
