@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Identified } from '@/domain/records';
 
-import { contentStyles } from '../layout/contentStyles';
 import { ListCell } from './ListCell';
+import { contentStyles } from '../layout/contentStyles';
 
 // When enabled, FlashList scrolls to follow a row that a new sort order moves.
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
