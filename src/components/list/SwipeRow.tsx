@@ -1,4 +1,3 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
@@ -60,7 +59,7 @@ export function SwipeRow({
 }: Props) {
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiping, setIsSwiping] = useRecyclingState(false, [recordId]);
+  const isSwipingRef = useRef(false);
 
   // FlashList reuses this component for other records.
   useEffect(() => swipeableRef.current?.reset(), [recordId]);
@@ -79,7 +78,17 @@ export function SwipeRow({
 
   // Releasing a swipe can also fire a press.
   const ignoreWhileSwiping = (handlePress: () => void) => () => {
-    if (!isSwiping) handlePress();
+    if (!isSwipingRef.current) handlePress();
+  };
+
+  const setIsSwiping = (isSwiping: boolean) => {
+    isSwipingRef.current = isSwiping;
+  };
+
+  // A new touch is not part of the swipe, even if the row is still closing.
+  const handleTouchStart = () => {
+    setIsSwiping(false);
+    return false;
   };
 
   return (
@@ -109,19 +118,21 @@ export function SwipeRow({
         />
       )}
     >
-      <ListRow
-        {...rowProps}
-        variant="card"
-        onPress={ignoreWhileSwiping(onPress)}
-        control={
-          checkbox && <Checkbox {...checkbox} onPress={ignoreWhileSwiping(checkbox.onPress)} />
-        }
-        accessibilityActions={[
-          { name: 'commit', label: swipeAction.label },
-          { name: 'delete', label: t('common.delete') },
-        ]}
-        onAccessibilityAction={handleAccessibilityAction}
-      />
+      <View collapsable={false} onStartShouldSetResponderCapture={handleTouchStart}>
+        <ListRow
+          {...rowProps}
+          variant="card"
+          onPress={ignoreWhileSwiping(onPress)}
+          control={
+            checkbox && <Checkbox {...checkbox} onPress={ignoreWhileSwiping(checkbox.onPress)} />
+          }
+          accessibilityActions={[
+            { name: 'commit', label: swipeAction.label },
+            { name: 'delete', label: t('common.delete') },
+          ]}
+          onAccessibilityAction={handleAccessibilityAction}
+        />
+      </View>
     </Swipeable>
   );
 }
