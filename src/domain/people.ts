@@ -1,10 +1,10 @@
 import type { AppData, Changes } from './appData';
 import { normalizeInstant } from './dates';
 import { getPersonUsage, isPersonInUse } from './personUsage';
-import { findRecord, getRecord, removeRecord, replaceRecord } from './records';
+import { findRecord, getRecord, groupRecords, removeRecord, replaceRecord } from './records';
 import type { Must } from './schemas/must';
 import { OWNER_ID, type Person } from './schemas/person';
-import { type Comparator, sortNewestFirst, sortRecords } from './sorting';
+import { type Comparator, sortByText, sortNewestFirst } from './sorting';
 import { createUniqueNameSchema, isSameName } from './uniqueNames';
 import { withErrorCode } from './validation';
 
@@ -21,7 +21,20 @@ export function createPersonNameSchema(
 }
 
 export function sortPeople(people: readonly Person[], compareText: Comparator<string>): Person[] {
-  return sortRecords(people, (first, second) => compareText(first.name, second.name));
+  return sortByText(people, (person) => person.name, compareText);
+}
+
+/** Sorts by the name of each record's person, with removed people last. The sort is stable. */
+export function sortByPerson<T>(
+  records: readonly T[],
+  getPersonId: (record: T) => string | null,
+  sortedPeople: readonly Person[],
+): T[] {
+  const peopleById = new Map<string | null, Person>(
+    sortedPeople.map((person) => [person.id, person]),
+  );
+  const recordsByPerson = groupRecords(records, (record) => peopleById.get(getPersonId(record)));
+  return [...sortedPeople, undefined].flatMap((person) => recordsByPerson.get(person) ?? []);
 }
 
 export function isRemovedPerson(people: readonly Person[], personId: string): boolean {

@@ -29,11 +29,11 @@ export function groupRecords<T, Key>(
   getKey: (record: T) => Key,
 ): Map<Key, T[]> {
   const groups = new Map<Key, T[]>();
-  for (const record of records) {
+  records.forEach((record) => {
     const key = getKey(record);
     const group = groups.get(key);
     if (group) group.push(record);
     else groups.set(key, [record]);
-  }
+  });
   return groups;
 }

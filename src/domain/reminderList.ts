@@ -4,7 +4,7 @@ import { groupRecords } from './records';
 import type { Category } from './schemas/category';
 import type { Reminder } from './schemas/reminder';
 import type { SortOrders } from './schemas/settings';
-import { type Comparator, compareIsoStrings } from './sorting';
+import { type Comparator, sortByKey, sortByText } from './sorting';
 
 interface ReminderGroup {
   /** Null for uncategorised reminders. */
@@ -12,22 +12,26 @@ interface ReminderGroup {
   reminders: Reminder[];
 }
 
-function createReminderComparator(
+function sortReminders(
+  reminders: readonly Reminder[],
   sortOrder: SortOrders['reminders'],
   compareText: Comparator<string>,
-): Comparator<Reminder> {
+): Reminder[] {
   const compareTitles: Comparator<Reminder> = (first, second) =>
     compareText(first.title, second.title);
+
   switch (sortOrder) {
     case 'title':
-      return compareTitles;
+      return sortByText(reminders, (reminder) => reminder.title, compareText);
     case 'dueDate':
-      return (first, second) =>
-        compareIsoStrings(first.nextDue, second.nextDue) || compareTitles(first, second);
+      return sortByKey(reminders, (reminder) => reminder.nextDue, compareTitles);
     case 'lastDone':
-      return (first, second) =>
-        compareIsoStrings(second.lastDoneAt ?? '', first.lastDoneAt ?? '') ||
-        compareTitles(first, second);
+      // Reversing gives the latest date first, with titles in ascending order.
+      return sortByKey(
+        reminders,
+        (reminder) => reminder.lastDoneAt ?? '',
+        (first, second) => compareTitles(second, first),
+      ).reverse();
   }
 }
 
@@ -44,11 +48,11 @@ export function groupReminders(
     reminders,
     (reminder) => categoriesById.get(reminder.categoryId) ?? null,
   );
-  const comparator = createReminderComparator(sortOrder, compareText);
+
   return [...sortCategories(categories), null]
     .map((category) => ({
       category,
-      reminders: remindersByCategory.get(category)?.sort(comparator) ?? [],
+      reminders: sortReminders(remindersByCategory.get(category) ?? [], sortOrder, compareText),
     }))
     .filter((group) => group.reminders.length > 0);
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import type { AppData, Changes } from './appData';
-import { getLaterDate } from './dates';
 import { createAmountInputSchema } from './money';
 import { getRecord, removeRecord, replaceRecord } from './records';
 import { createPastDateSchema, currencySchema, idSchema, noteSchema } from './schemas/fields';
@@ -29,6 +28,12 @@ export function createShoutInputSchema(today: string, languageTag: string) {
     );
 }
 
+interface QueueMember {
+  id: string;
+  dates: string[];
+  latestDate: string;
+}
+
 /** Compares two members' dates from the newest back. The earlier or missing date sorts first. */
 function compareShoutDates(firstDates: readonly string[], secondDates: readonly string[]): number {
   const firstHistory = sortNewestFirst(firstDates, (date) => date);
@@ -48,21 +53,23 @@ export function getShoutQueue(
   memberIds: readonly string[],
   shouts: readonly Pick<Shout, 'payerId' | 'date'>[],
 ): string[] {
-  const datesByMemberId = new Map<string, string[]>(memberIds.map((memberId) => [memberId, []]));
-  for (const { payerId, date } of shouts) datesByMemberId.get(payerId)?.push(date);
+  const members = memberIds.map((id): QueueMember => ({ id, dates: [], latestDate: '' }));
+  const membersById = new Map(members.map((member) => [member.id, member]));
+  shouts.forEach(({ payerId, date }) => {
+    const member = membersById.get(payerId);
+    if (!member) return;
+    member.dates.push(date);
+    if (date > member.latestDate) member.latestDate = date;
+  });
 
   // compareShoutDates sorts whole histories, so it runs only when the latest dates are equal.
-  return Array.from(datesByMemberId, ([memberId, dates]) => ({
-    memberId,
-    dates,
-    latestDate: dates.reduce(getLaterDate, ''),
-  }))
+  return members
     .sort(
       (first, second) =>
         compareIsoStrings(first.latestDate, second.latestDate) ||
         compareShoutDates(first.dates, second.dates),
     )
-    .map(({ memberId }) => memberId);
+    .map((member) => member.id);
 }
 
 export function getNextPayerId(queue: readonly string[]): string {
