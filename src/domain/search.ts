@@ -26,11 +26,15 @@ interface SearchGroup {
 /** A lower rank comes first. */
 const RANKS = { titleStart: 0, title: 1, names: 2, note: 3 };
 
+function containsAllTerms(foldedText: string, terms: readonly string[]): boolean {
+  return terms.every((term) => foldedText.includes(term));
+}
+
 /** Prefers the record's own note, which is first in `notes`, and then the latest history entry. */
 function findNote(notes: readonly SearchNote[], terms: readonly string[]): SearchNote | undefined {
   let latestNote: SearchNote | undefined;
   for (const note of notes) {
-    if (!terms.every((term) => note.foldedText.includes(term))) continue;
+    if (!containsAllTerms(note.foldedText, terms)) continue;
     if (note.date === undefined) return note;
     if (note.date >= (latestNote?.date ?? '')) latestNote = note;
   }
@@ -59,7 +63,7 @@ export function searchRecords(index: readonly SearchEntry[], query: string): Sea
 
   const allResults: SearchResult[] = [];
   for (const entry of index) {
-    const match = findMatch(entry, terms);
+    const match = containsAllTerms(entry.foldedText, terms) && findMatch(entry, terms);
     // A record id is unique only within its collection.
     if (match) allResults.push({ id: `${entry.section}:${entry.record.id}`, entry, terms, match });
   }

@@ -1,4 +1,4 @@
-import { foldText } from './textFolding';
+import { foldText, isPrintableAscii } from './textFolding';
 
 export interface TextSegment {
   text: string;
@@ -12,18 +12,25 @@ const ELLIPSIS: TextSegment = { text: '…', isMatch: false };
 const CONTEXT_LENGTH = { before: 24, after: 40 };
 
 /** Folding can change a grapheme's length, so each folded offset maps back to its grapheme. */
-function markGraphemes(text: string, terms: readonly string[]): TextSegment[] {
-  const graphemes = (text.match(GRAPHEMES) ?? []).map((grapheme) => ({
-    text: grapheme,
-    isMatch: false,
-  }));
+function splitGraphemes(text: string) {
+  const createSegment = (grapheme: string): TextSegment => ({ text: grapheme, isMatch: false });
+  if (isPrintableAscii(text)) {
+    const graphemes = text.split('').map(createSegment);
+    return { graphemes, graphemesByOffset: graphemes, foldedText: foldText(text) };
+  }
+
+  const graphemes = (text.match(GRAPHEMES) ?? []).map(createSegment);
   const graphemesByOffset: TextSegment[] = [];
   let foldedText = '';
   for (const grapheme of graphemes) {
     foldedText += foldText(grapheme.text);
     while (graphemesByOffset.length < foldedText.length) graphemesByOffset.push(grapheme);
   }
+  return { graphemes, graphemesByOffset, foldedText };
+}
 
+function markGraphemes(text: string, terms: readonly string[]): TextSegment[] {
+  const { graphemes, graphemesByOffset, foldedText } = splitGraphemes(text);
   for (const term of terms) {
     let offset = foldedText.indexOf(term);
     while (offset !== -1) {

@@ -30,7 +30,7 @@ interface SearchFields {
   notes: SearchNote[];
 }
 
-export type SearchEntry = SearchFields &
+type RecordFields = SearchFields &
   (
     | { section: 'reminders'; record: Reminder }
     | { section: 'shouts'; record: ShoutGroup }
@@ -39,6 +39,9 @@ export type SearchEntry = SearchFields &
     | { section: 'musts'; record: Must }
     | { section: 'people'; record: Person }
   );
+
+/** `foldedText` joins all fields, so that one test rejects most entries. */
+export type SearchEntry = RecordFields & { foldedText: string };
 
 function indexText(text: string): SearchText {
   return { text, foldedText: foldText(text) };
@@ -82,8 +85,7 @@ function indexNames(records: readonly { id: string; name: string }[]) {
     indexText(ids.flatMap((id) => namesById.get(id) ?? []).join(', '));
 }
 
-/** Returns one entry for each record that a result can open, with all of its text folded. */
-export function buildSearchIndex(data: AppData, formatMoney: MoneyFormatter): SearchEntry[] {
+function indexRecords(data: AppData, formatMoney: MoneyFormatter): RecordFields[] {
   const getPersonNames = indexNames(data.people);
   const getCategoryNames = indexNames(data.categories);
   const getDate = (entry: { date: string }) => entry.date;
@@ -96,28 +98,28 @@ export function buildSearchIndex(data: AppData, formatMoney: MoneyFormatter): Se
   );
 
   return [
-    ...data.people.map((record): SearchEntry => ({
+    ...data.people.map((record): RecordFields => ({
       section: 'people',
       record,
       title: indexText(record.name),
       names: indexText(''),
       notes: [],
     })),
-    ...data.reminders.map((record): SearchEntry => ({
+    ...data.reminders.map((record): RecordFields => ({
       section: 'reminders',
       record,
       title: indexText(record.title),
       names: getCategoryNames([record.categoryId]),
       notes: [indexText(record.notes), ...getCompletionNotes(record.id)],
     })),
-    ...data.shoutGroups.map((record): SearchEntry => ({
+    ...data.shoutGroups.map((record): RecordFields => ({
       section: 'shouts',
       record,
       title: indexText(record.name),
       names: getPersonNames(record.memberIds),
       notes: getShoutNotes(record.id),
     })),
-    ...data.rotations.map((record): SearchEntry => ({
+    ...data.rotations.map((record): RecordFields => ({
       section: 'turns',
       record,
       title: indexText(record.name),
@@ -125,7 +127,7 @@ export function buildSearchIndex(data: AppData, formatMoney: MoneyFormatter): Se
       notes: [],
     })),
     ...createIouEntries(data.ious, data.repayments).map(
-      ({ iou: record, repaidAmount }): SearchEntry => ({
+      ({ iou: record, repaidAmount }): RecordFields => ({
         section: 'ious',
         record,
         repaidAmount,
@@ -134,7 +136,7 @@ export function buildSearchIndex(data: AppData, formatMoney: MoneyFormatter): Se
         notes: [indexText(record.note), ...getRepaymentNotes(record.id)],
       }),
     ),
-    ...data.musts.map((record): SearchEntry => ({
+    ...data.musts.map((record): RecordFields => ({
       section: 'musts',
       record,
       title: indexText(record.title),
@@ -142,4 +144,12 @@ export function buildSearchIndex(data: AppData, formatMoney: MoneyFormatter): Se
       notes: [indexText(record.note), indexText(record.link)],
     })),
   ];
+}
+
+/** Returns one entry for each record that a result can open, with all of its text folded. */
+export function buildSearchIndex(data: AppData, formatMoney: MoneyFormatter): SearchEntry[] {
+  return indexRecords(data, formatMoney).map((fields) => {
+    const texts = [fields.title, fields.names, ...fields.notes];
+    return Object.assign(fields, { foldedText: texts.map((text) => text.foldedText).join('\n') });
+  });
 }

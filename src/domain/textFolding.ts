@@ -21,10 +21,14 @@ const PLAIN_EQUIVALENTS: Partial<Record<string, string>> = {
   '—': '-',
 };
 
+export function isPrintableAscii(text: string): boolean {
+  return PRINTABLE_ASCII_TEXT.test(text);
+}
+
 /** Removes differences of case, accents and typographic punctuation. */
 export function foldText(text: string): string {
   // Most text needs no Unicode normalisation, which is the slow step.
-  if (PRINTABLE_ASCII_TEXT.test(text)) return text.toLowerCase();
+  if (isPrintableAscii(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -35,6 +35,10 @@ export function createFormatters({ languageTag, uses24HourClock }: Locale) {
   const getNumberFormat = memoizeFormat(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(languageTag, options),
   );
+  const getCurrencyFormat = memoizeFormat((currency: string) => {
+    const format = getNumberFormat({ style: 'currency', currency });
+    return { format, fractionDigitCount: format.resolvedOptions().maximumFractionDigits ?? 0 };
+  });
 
   return {
     compareText: createTextComparator(languageTag),
@@ -53,10 +57,8 @@ export function createFormatters({ languageTag, uses24HourClock }: Locale) {
 
     /** Shows decimals for a currency that normally has none if the amount has them. */
     formatMoney: ({ amount, currency }: Money): string => {
-      const format = getNumberFormat({ style: 'currency', currency });
-      const isExact =
-        Number.isInteger(amount) || (format.resolvedOptions().maximumFractionDigits ?? 0) >= 2;
-      if (isExact) return format.format(amount);
+      const { format, fractionDigitCount } = getCurrencyFormat(currency);
+      if (Number.isInteger(amount) || fractionDigitCount >= 2) return format.format(amount);
       return getNumberFormat({ style: 'currency', currency, minimumFractionDigits: 2 }).format(
         amount,
       );
