@@ -21,10 +21,11 @@
       nav {
         display: none;
       }
-      /* A covered native screen keeps its layout. Without one, a list measures its rows as 0. */
-      #root [aria-hidden='true'][style*='display: none'] {
+      /* A covered native screen or tab is detached but keeps the layout that its list measures. */
+      #root [aria-hidden='true'][style*='display: none'],
+      #root [style*='z-index: -1'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
       /* Native text inputs have no focus ring, and a multiline one grows with its content. */
       input,
