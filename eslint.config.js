@@ -85,6 +85,11 @@ module.exports = defineConfig([
         'error',
         { name: 'date-fns', message: 'Import each function by subpath.' },
         { name: '@expo/vector-icons', message: 'Use @/components/Icon.' },
+        {
+          name: 'react-i18next',
+          importNames: ['useTranslation'],
+          message: 'Use @/hooks/useTranslation.',
+        },
       ],
       'no-restricted-properties': [
         'error',
@@ -102,4 +107,5 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/components/TranslationProvider.tsx'], rules: { 'no-restricted-imports': 'off' } },
 ]);

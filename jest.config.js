@@ -14,8 +14,6 @@ function createPlatformProject(platform) {
       ...sourceAlias,
       // Metro loads gesture-handler's src/. Its compiled build has no usable worklets.
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [
       '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))',

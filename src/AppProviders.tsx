@@ -1,12 +1,11 @@
 import { type PropsWithChildren, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TranslationProvider } from '@/components/TranslationProvider';
 import { AppStoreContext } from '@/hooks/useAppStore';
 import { FormattersContext } from '@/hooks/useFormatters';
-import { i18n } from '@/i18n';
 import { createFormatters } from '@/i18n/formatters';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/ServicesContext';
@@ -21,7 +20,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
     <ServicesContext value={services}>
       <AppStoreContext value={store}>
         <FormattersContext value={formatters}>
-          <I18nextProvider i18n={i18n}>
+          <TranslationProvider>
             <GestureHandlerRootView>
               <SafeAreaProvider>
                 <KeyboardProvider>
@@ -29,7 +28,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
-          </I18nextProvider>
+          </TranslationProvider>
         </FormattersContext>
       </AppStoreContext>
     </ServicesContext>

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { usePersonName } from '@/hooks/usePersonName';
 import { useTransitionStyle } from '@/hooks/useTransitionStyle';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles, useColors } from '@/theme/ThemeContext';
 import { duration, radius, spacing } from '@/theme/tokens';
 

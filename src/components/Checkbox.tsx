@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles, useColors } from '@/theme/ThemeContext';
@@ -23,15 +24,11 @@ export function CheckMark({ isChecked }: { isChecked: boolean }) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
 
+  if (!isChecked) return <View style={styles.box} />;
+
   return (
-    <Animated.View
-      style={[
-        styles.box,
-        isChecked && styles.checkedBox,
-        isChecked && !isMotionReduced && CHECK_ANIMATION,
-      ]}
-    >
-      {isChecked && <Icon name="check-bold" size={iconSize.chip} color={colors.onBrand} />}
+    <Animated.View style={[styles.box, styles.checkedBox, !isMotionReduced && CHECK_ANIMATION]}>
+      <Icon name="check-bold" size={iconSize.chip} color={colors.onBrand} />
     </Animated.View>
   );
 }

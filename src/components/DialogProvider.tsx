@@ -1,9 +1,9 @@
 import { type PropsWithChildren, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { type DialogAction, DialogContext, type DialogOptions } from '@/hooks/useDialog';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { inset, radius, spacing } from '@/theme/tokens';
 

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useActions, useAppState } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const FEEDBACK_TIMEOUT_MS = 6000;
 

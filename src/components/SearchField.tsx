@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type TextInput as NativeTextInput, StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { useColors } from '@/theme/ThemeContext';
 import { iconSize, radius, spacing } from '@/theme/tokens';
 

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDialog } from './useDialog';
 import { useSaveAction } from './useSaveAction';
+import { useTranslation } from './useTranslation';
 
 interface DeletionOptions {
   title: string;

@@ -1,13 +1,13 @@
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useSelector } from '@tanstack/react-form';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { CollectionName } from '@/domain/appData';
 
 import { useDialog } from './useDialog';
 import { useRecord } from './useRecord';
 import { type SaveFormOptions, useSaveForm } from './useSaveForm';
+import { useTranslation } from './useTranslation';
 
 interface Options<Values, Input> extends Omit<SaveFormOptions<Values, Input>, 'onSave'> {
   collectionName: CollectionName;

@@ -1,11 +1,11 @@
 import { createContext, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countDaysBetween } from '@/domain/dates';
 import type { Formatters } from '@/i18n/formatters';
 
 import { useToday } from './useAppStore';
 import { useRequiredContext } from './useRequiredContext';
+import { useTranslation } from './useTranslation';
 
 export const FormattersContext = createContext<Formatters | null>(null);
 

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findRecord } from '@/domain/records';
 import { OWNER_ID } from '@/domain/schemas/person';
 
 import { useData } from './useAppStore';
+import { useTranslation } from './useTranslation';
 
 /** Returns a function from a person id to a name, "You" or "Removed person". */
 export function usePersonName(): (personId: string) => string {

@@ -1,9 +1,9 @@
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { playSuccessHaptic } from '@/services/haptics';
 
 import { useAppStore } from './useAppStore';
+import { useTranslation } from './useTranslation';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 

@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -9,6 +8,7 @@ import { TAB_ROLE } from '@/components/tabRole';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { SectionName } from '@/domain/schemas/settings';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles, useColors } from '@/theme/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';
 

@@ -1,4 +1,6 @@
-import { useEffect, useId, useLayoutEffect, useRef } from 'react';
+import { useEffect, useId } from 'react';
+
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 type PickerListener = (selectedIds: string[]) => void;
 
@@ -8,19 +10,14 @@ const listenersByPickerId = new Map<string, PickerListener>();
 /** Registers `onPick` while the component is mounted, and returns the `pickerId` route param. */
 export function usePickerListener(onPick: PickerListener): string {
   const pickerId = useId();
-  // Not useEffectEvent: React 19.2 never updates an effect event in a `memo` component.
-  const latestListenerRef = useRef(onPick);
-
-  useLayoutEffect(() => {
-    latestListenerRef.current = onPick;
-  });
+  const handlePick = useStableCallback(onPick);
 
   useEffect(() => {
-    listenersByPickerId.set(pickerId, (selectedIds) => latestListenerRef.current(selectedIds));
+    listenersByPickerId.set(pickerId, handlePick);
     return () => {
       listenersByPickerId.delete(pickerId);
     };
-  }, [pickerId]);
+  }, [pickerId, handlePick]);
 
   return pickerId;
 }

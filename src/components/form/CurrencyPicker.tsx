@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { searchCurrencies } from '@/domain/currencies';
 import { getUsedCurrencies } from '@/domain/money';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
 import { ScrollIntoView } from './ScrollIntoView';

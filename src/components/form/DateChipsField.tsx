@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { addToDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Chip, ChipGroup } from '../Chip';
 import { DateTimePicker } from './DateTimePicker';

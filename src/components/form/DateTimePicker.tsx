@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/hooks/useTranslation';
 import type { DateTimePickerProps } from '@/services/services';
 import { useServices } from '@/services/ServicesContext';
 

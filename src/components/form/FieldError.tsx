@@ -1,8 +1,8 @@
 import { useContext, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { validation } from '@/i18n/en/validation';
 import { useColors } from '@/theme/ThemeContext';
 import { iconSize, spacing } from '@/theme/tokens';

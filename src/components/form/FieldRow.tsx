@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { useColors } from '@/theme/ThemeContext';
 import { iconSize } from '@/theme/tokens';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 import { iconSize, spacing } from '@/theme/tokens';
 
 import { Avatar } from '../Avatar';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
 import { Avatar } from '../Avatar';

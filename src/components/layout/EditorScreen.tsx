@@ -1,10 +1,10 @@
 import { type PropsWithChildren, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { inset, minHeight, spacing } from '@/theme/tokens';
 

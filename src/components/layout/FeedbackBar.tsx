@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useActions, useAppState } from '@/hooks/useAppStore';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { minHeight, radius, spacing } from '@/theme/tokens';
 

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { type SectionName, SORT_ORDERS } from '@/domain/schemas/settings';
 import { useActions, useSortOrder } from '@/hooks/useAppStore';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useServices } from '@/services/ServicesContext';
 
 import { IconTarget } from '../IconButton';

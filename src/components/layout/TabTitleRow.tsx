@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SectionName } from '@/domain/schemas/settings';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PaletteName } from '@/domain/schemas/category';
@@ -15,7 +16,12 @@ export interface CardStripProps {
 }
 
 /** The coloured heading at the top of a card. */
-export function CardStrip({ title, palette, icon, trailingText }: CardStripProps) {
+export const CardStrip = memo(function CardStrip({
+  title,
+  palette,
+  icon,
+  trailingText,
+}: CardStripProps) {
   const { tint, text } = useColors().palettes[palette];
 
   return (
@@ -29,7 +35,7 @@ export function CardStrip({ title, palette, icon, trailingText }: CardStripProps
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: {

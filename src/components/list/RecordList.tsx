@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Identified } from '@/domain/records';
@@ -10,6 +10,8 @@ import { contentStyles } from '../layout/contentStyles';
 // When enabled, FlashList scrolls to follow a row that a new sort order moves.
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
 const SHEET_LIST_HEIGHT = 340;
+/** How far beyond the viewport rows are mounted, once the visible rows have been drawn. */
+const DRAW_DISTANCE = 250;
 
 function getItemKey(item: Identified): string {
   return item.id;
@@ -28,6 +30,7 @@ export function RecordList<Item extends Identified>({
   ...listProps
 }: RecordListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const [drawDistance, setDrawDistance] = useState(0);
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
@@ -37,6 +40,8 @@ export function RecordList<Item extends Identified>({
         ref={listRef}
         CellRendererComponent={ListCell}
         keyExtractor={getItemKey}
+        drawDistance={drawDistance}
+        onLoad={() => setDrawDistance(DRAW_DISTANCE)}
         maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
         keyboardShouldPersistTaps="handled"
         nestedScrollEnabled

@@ -1,8 +1,8 @@
 import { type ReactNode, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { playLightHaptic } from '@/services/haptics';
 import { spacing } from '@/theme/tokens';
 

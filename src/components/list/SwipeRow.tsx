@@ -1,42 +1,16 @@
-import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-  SwipeDirection,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useRef } from 'react';
+import { type AccessibilityActionEvent, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { playLightHaptic } from '@/services/haptics';
-import type { ColorRole } from '@/theme/colors';
-import { useColors } from '@/theme/ThemeContext';
-import { iconSize, spacing } from '@/theme/tokens';
 
 import { Checkbox, type CheckboxProps } from '../Checkbox';
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
+import type { IconName } from '../Icon';
 import { ListRow, type ListRowProps } from './ListRow';
-
-const COMMIT_DISTANCE = 80;
-
-interface SwipePanelProps {
-  label: string;
-  icon: IconName;
-  fill: ColorRole;
-  color: ColorRole;
-}
-
-function SwipePanel({ label, icon, fill, color }: SwipePanelProps) {
-  const colors = useColors();
-
-  return (
-    <View aria-hidden style={[styles.panel, { backgroundColor: colors[fill] }]}>
-      <Icon name={icon} size={iconSize.row} color={colors[color]} />
-      <Text variant="chip" weight="bold" color={color}>
-        {label}
-      </Text>
-    </View>
-  );
-}
+import { SwipePanel } from './SwipePanel';
+import { useSwipeGesture } from './useSwipeGesture';
 
 interface Props extends Omit<ListRowProps, 'control'> {
   recordId: string;
@@ -58,18 +32,23 @@ export function SwipeRow({
   ...rowProps
 }: Props) {
   const { t } = useTranslation();
-  const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
+  const deleteLabel = t('common.delete');
 
-  // FlashList reuses this component for other records.
-  useEffect(() => swipeableRef.current?.reset(), [recordId]);
-
-  const commitSwipe = (direction: SwipeDirection) => {
-    playLightHaptic();
-    swipeableRef.current?.close();
-    if (direction === SwipeDirection.RIGHT) swipeAction.onCommit();
-    else onDelete();
+  const setIsSwiping = (isSwiping: boolean) => {
+    isSwipingRef.current = isSwiping;
   };
+
+  const { gesture, animatedStyle, isOpen } = useSwipeGesture({
+    testId: `swipe:${recordId}`,
+    onStart: () => setIsSwiping(true),
+    onClose: () => setIsSwiping(false),
+    onCommit: (direction) => {
+      playLightHaptic();
+      if (direction === 'right') swipeAction.onCommit();
+      else onDelete();
+    },
+  });
 
   const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent) => {
     if (nativeEvent.actionName === 'commit') swipeAction.onCommit();
@@ -81,10 +60,6 @@ export function SwipeRow({
     if (!isSwipingRef.current) handlePress();
   };
 
-  const setIsSwiping = (isSwiping: boolean) => {
-    isSwipingRef.current = isSwiping;
-  };
-
   // A new touch is not part of the swipe, even if the row is still closing.
   const handleTouchStart = () => {
     setIsSwiping(false);
@@ -92,56 +67,42 @@ export function SwipeRow({
   };
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      leftThreshold={COMMIT_DISTANCE}
-      rightThreshold={COMMIT_DISTANCE}
-      overshootLeft={false}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillOpen={commitSwipe}
-      onSwipeableClose={() => setIsSwiping(false)}
-      renderLeftActions={() => (
-        <SwipePanel
-          label={swipeAction.label}
-          icon={swipeAction.icon}
-          fill="brand"
-          color="onBrand"
-        />
-      )}
-      renderRightActions={() => (
-        <SwipePanel
-          label={t('common.delete')}
-          icon="trash-can-outline"
-          fill="dangerFill"
-          color="onDangerFill"
-        />
-      )}
-    >
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} onStartShouldSetResponderCapture={handleTouchStart}>
-        <ListRow
-          {...rowProps}
-          variant="card"
-          onPress={ignoreWhileSwiping(onPress)}
-          control={
-            checkbox && <Checkbox {...checkbox} onPress={ignoreWhileSwiping(checkbox.onPress)} />
-          }
-          accessibilityActions={[
-            { name: 'commit', label: swipeAction.label },
-            { name: 'delete', label: t('common.delete') },
-          ]}
-          onAccessibilityAction={handleAccessibilityAction}
-        />
+        <Animated.View style={animatedStyle}>
+          <ListRow
+            {...rowProps}
+            variant="card"
+            onPress={ignoreWhileSwiping(onPress)}
+            control={
+              checkbox && <Checkbox {...checkbox} onPress={ignoreWhileSwiping(checkbox.onPress)} />
+            }
+            accessibilityActions={[
+              { name: 'commit', label: swipeAction.label },
+              { name: 'delete', label: deleteLabel },
+            ]}
+            onAccessibilityAction={handleAccessibilityAction}
+          />
+          {isOpen && (
+            <>
+              <SwipePanel
+                side="left"
+                label={swipeAction.label}
+                icon={swipeAction.icon}
+                fill="brand"
+                color="onBrand"
+              />
+              <SwipePanel
+                side="right"
+                label={deleteLabel}
+                icon="trash-can-outline"
+                fill="dangerFill"
+                color="onDangerFill"
+              />
+            </>
+          )}
+        </Animated.View>
       </View>
-    </Swipeable>
+    </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-  },
-});

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
@@ -16,6 +15,7 @@ import { sortCategories } from '@/domain/categories';
 import { groupRecords } from '@/domain/records';
 import { useActions, useData } from '@/hooks/useAppStore';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { getCategoryAppearance } from './categoryAppearance';

@@ -1,5 +1,4 @@
 import { useSelector } from '@tanstack/react-form';
-import { useTranslation } from 'react-i18next';
 
 import { TitleField } from '@/components/form/TitleField';
 import { SectionHeading } from '@/components/Heading';
@@ -10,6 +9,7 @@ import { useActions, useData } from '@/hooks/useAppStore';
 import { useNamedDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import { sendPickerResult } from '@/navigation/pickerResults';
 import type { ScreenProps } from '@/navigation/routes';
 

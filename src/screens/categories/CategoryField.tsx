@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
@@ -7,6 +6,7 @@ import type { FormField } from '@/components/form/formField';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import { usePickerListener } from '@/navigation/pickerResults';
 import { useColors } from '@/theme/ThemeContext';
 import { iconSize, radius, spacing } from '@/theme/tokens';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
@@ -9,6 +8,7 @@ import { sortCategories } from '@/domain/categories';
 import type { Category } from '@/domain/schemas/category';
 import { useData } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useTranslation } from '@/hooks/useTranslation';
 import { sendPickerResult } from '@/navigation/pickerResults';
 import type { ScreenProps } from '@/navigation/routes';
 

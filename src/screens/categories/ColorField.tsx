@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { FormField } from '@/components/form/formField';
@@ -6,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { CATEGORY_COLORS } from '@/domain/categories';
 import type { PaletteName } from '@/domain/schemas/category';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useColors } from '@/theme/ThemeContext';
 import { iconSize, minHeight, radius, spacing } from '@/theme/tokens';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FormField } from '@/components/form/formField';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import type { PaletteName } from '@/domain/schemas/category';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles, useColors } from '@/theme/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { SectionHeading } from '@/components/Heading';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { DeleteAllRow } from './DeleteAllRow';
 import { ExportRow } from './ExportRow';

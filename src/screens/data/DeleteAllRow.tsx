@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { FieldRow } from '@/components/form/FieldRow';
 import { useActions } from '@/hooks/useAppStore';
 import { useDialog } from '@/hooks/useDialog';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ExportRow } from './ExportRow';
 import { useHasStoredData } from './useHasStoredData';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
@@ -8,6 +7,7 @@ import { toLocalDate } from '@/domain/dates';
 import { MAX_FILE_MEGABYTES } from '@/domain/exportFormat';
 import { useActions, useAppState, useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
 function useExportStatus(): string {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { AppData } from '@/domain/appData';
 import { countRecords, RECORD_KINDS, type RecordKind } from '@/domain/exportSummary';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/EmptyState';
 import { BottomOverlay } from '@/components/layout/BottomOverlay';
 import { useAppState } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { DeleteAllRow } from './DeleteAllRow';
 import { ErrorPage } from './ErrorPage';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PageHeading } from '@/components/Heading';
@@ -7,6 +6,7 @@ import type { AppData } from '@/domain/appData';
 import { toLocalDate } from '@/domain/dates';
 import { useAppState, useDataSnapshot } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
 import { ExportRow } from './ExportRow';

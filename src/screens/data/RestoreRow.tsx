@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/form/FieldRow';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function RestoreRow({ subtitle }: { subtitle?: string }) {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ActionButtonsProps } from '@/components/layout/ActionButtons';
 import { PageScreen, PageScrollView } from '@/components/layout/PageScreen';
@@ -8,6 +7,7 @@ import type { AppData } from '@/domain/appData';
 import { useActions } from '@/hooks/useAppStore';
 import { useDialog } from '@/hooks/useDialog';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { RestorePreview } from './RestorePreview';
 import { RestoreIntro, RestoreProgress, RestoreError } from './RestoreStates';

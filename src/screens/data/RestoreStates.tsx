@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -6,6 +5,7 @@ import { PageHeading } from '@/components/Heading';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { ExportFileError } from '@/domain/exportErrors';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useColors } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useActions } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { PickedExport } from '@/store/dataActions';
 
 /** Holds the result of the latest pick. Cancelling the picker keeps the previous result. */

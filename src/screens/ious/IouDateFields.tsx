@@ -1,5 +1,4 @@
 import { useSelector } from '@tanstack/react-form';
-import { useTranslation } from 'react-i18next';
 
 import { DateRowField } from '@/components/form/DateRowField';
 import { SwitchRow } from '@/components/form/SwitchRow';
@@ -8,6 +7,7 @@ import type { IouFormValues } from '@/domain/iouInput';
 import { useData, useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { SaveForm } from '@/hooks/useSaveForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** The date, the optional due date and, with a due date, the notification switch. */
 export function IouDateFields({ form }: { form: SaveForm<IouFormValues> }) {

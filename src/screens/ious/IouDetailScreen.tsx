@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PageScreen } from '@/components/layout/PageScreen';
 import { RecordList } from '@/components/list/RecordList';
@@ -9,6 +8,7 @@ import { getRepayments, sumRepayments } from '@/domain/repayments';
 import type { Iou } from '@/domain/schemas/iou';
 import { useData } from '@/hooks/useAppStore';
 import { useRouteRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { IouHistoryRow } from './IouHistoryRow';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChipsField } from '@/components/form/ChipsField';
 import { NoteRowField } from '@/components/form/NoteRowField';
 import { PersonField } from '@/components/form/PersonField';
 import { SectionHeading } from '@/components/Heading';
 import { EditorScreen } from '@/components/layout/EditorScreen';
 import { IOU_DIRECTIONS } from '@/domain/schemas/iou';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { IouDateFields } from './IouDateFields';

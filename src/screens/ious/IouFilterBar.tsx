@@ -1,16 +1,17 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 
 import { Chip } from '@/components/Chip';
 import { SegmentTabs } from '@/components/SegmentTabs';
 import type { IouFilter } from '@/domain/iouFilter';
 import { IOU_DIRECTIONS } from '@/domain/schemas/iou';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface Props {
   filter: IouFilter;
   onChange: (filter: IouFilter) => void;
 }
 
-export function IouFilterBar({ filter, onChange }: Props) {
+export const IouFilterBar = memo(function IouFilterBar({ filter, onChange }: Props) {
   const { t } = useTranslation();
   const isSettled = filter.status === 'settled';
 
@@ -30,4 +31,4 @@ export function IouFilterBar({ filter, onChange }: Props) {
       }
     />
   );
-}
+});

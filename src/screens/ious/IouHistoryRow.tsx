@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HistoryRow } from '@/components/list/HistoryRow';
 import type { IouHistoryEntry } from '@/domain/iouHistory';
 import type { Iou } from '@/domain/schemas/iou';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface Props extends IouHistoryEntry {
   iou: Iou;

@@ -1,5 +1,4 @@
 import { useSelector } from '@tanstack/react-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AmountField } from '@/components/form/AmountField';
@@ -8,6 +7,7 @@ import { TitleField } from '@/components/form/TitleField';
 import { Text } from '@/components/Text';
 import type { IouFormValues } from '@/domain/iouInput';
 import type { SaveForm } from '@/hooks/useSaveForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
 import { IOU_KINDS, KIND_APPEARANCES } from './iouAppearance';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Emphasis } from '@/components/Emphasis';
 import type { Iou } from '@/domain/schemas/iou';
 import { useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { DETAIL_SEPARATOR, joinDetails } from '@/i18n/joinDetails';
 
 function DueText({ dueDate }: { dueDate: string }) {

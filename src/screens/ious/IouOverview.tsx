@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
@@ -10,6 +9,7 @@ import { isIouOverdue } from '@/domain/iouDates';
 import type { Iou } from '@/domain/schemas/iou';
 import { useData, useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { iconSize, minHeight, spacing } from '@/theme/tokens';

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/list/ListRow';
 import { calculateRemainder } from '@/domain/repayments';
 import type { Iou } from '@/domain/schemas/iou';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { DIRECTION_APPEARANCES } from './iouAppearance';
 import { IouMetadata } from './IouMetadata';

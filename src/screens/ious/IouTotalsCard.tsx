@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -7,6 +6,7 @@ import { sumRemainders } from '@/domain/iouTotals';
 import type { IouDirection } from '@/domain/schemas/iou';
 import { useDefaultCurrency } from '@/hooks/useDefaultCurrency';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';
 

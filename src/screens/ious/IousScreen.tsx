@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { Emphasis } from '@/components/Emphasis';
@@ -13,6 +12,7 @@ import { IOU_FILTER_RULES } from '@/domain/iouFilter';
 import { countOpenIous } from '@/domain/iouTotals';
 import { useData, useSortOrder, useToday } from '@/hooks/useAppStore';
 import { useListFilter } from '@/hooks/useListFilter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { DETAIL_SEPARATOR } from '@/i18n/joinDetails';
 
 import { DIRECTION_APPEARANCES, KIND_APPEARANCES } from './iouAppearance';

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountField } from '@/components/form/AmountField';
 import { PastDateField } from '@/components/form/DateChipsField';
 import { OptionalNoteField } from '@/components/form/OptionalNoteField';
@@ -11,6 +9,7 @@ import type { Repayment } from '@/domain/schemas/iou';
 import { useActions, useToday } from '@/hooks/useAppStore';
 import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useRepaymentForm } from './useRepaymentForm';
 

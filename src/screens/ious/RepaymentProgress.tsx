@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { MoneyIou } from '@/domain/schemas/iou';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTransitionStyle } from '@/hooks/useTransitionStyle';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { duration, radius, spacing } from '@/theme/tokens';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { PastDateField } from '@/components/form/DateChipsField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import {
@@ -13,6 +11,7 @@ import { useActions, useDataSnapshot, useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useSheetRecord } from '@/hooks/useSheetRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { useIouDescription } from './useIouDescription';

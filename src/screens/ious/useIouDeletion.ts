@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { getRepayments } from '@/domain/repayments';
 import type { Iou } from '@/domain/schemas/iou';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useIouDescription } from './useIouDescription';
 

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Iou } from '@/domain/schemas/iou';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Returns the text that identifies an IOU, such as "$20.00 lent to Sam". */
 export function useIouDescription(iou: Iou): string {

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { IouFilter } from '@/domain/iouFilter';
 import { listIous } from '@/domain/iouList';
 import type { SortOrders } from '@/domain/schemas/settings';
 import { useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { IOU_KINDS, KIND_APPEARANCES } from './iouAppearance';
 

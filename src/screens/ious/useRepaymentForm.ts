@@ -1,5 +1,4 @@
 import { useSelector } from '@tanstack/react-form';
-import { useTranslation } from 'react-i18next';
 
 import { getLaterDate } from '@/domain/dates';
 import { parseMoneyInput, subtractAmount } from '@/domain/money';
@@ -14,6 +13,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { usePersonName } from '@/hooks/usePersonName';
 import type { SaveFeedback } from '@/hooks/useSaveAction';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useServices } from '@/services/ServicesContext';
 
 export function useRepaymentForm(context: RepaymentContext) {

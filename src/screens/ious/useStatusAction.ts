@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/Icon';
 import type { Iou } from '@/domain/schemas/iou';
@@ -8,6 +7,7 @@ import { useActions } from '@/hooks/useAppStore';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useRecord } from '@/hooks/useRecord';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 import { usePickerListener } from '@/navigation/pickerResults';
 
 interface StatusAction {

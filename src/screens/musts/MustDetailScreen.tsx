@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ButtonProps } from '@/components/Button';
 import { SectionHeading } from '@/components/Heading';
 import { PageScreen, PageScrollView } from '@/components/layout/PageScreen';
 import { Text } from '@/components/Text';
 import { useRouteRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { MustLink } from './MustLink';

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { NoteRowField } from '@/components/form/NoteRowField';
 import { PersonField } from '@/components/form/PersonField';
 import { TextRowField } from '@/components/form/TextRowField';
@@ -13,6 +11,7 @@ import { MUST_TYPES } from '@/domain/schemas/must';
 import { useActions } from '@/hooks/useAppStore';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { MUST_TYPE_APPEARANCES } from './mustAppearance';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipBar } from '@/components/Chip';
 import { SegmentTabs } from '@/components/SegmentTabs';
 import type { MustFilter } from '@/domain/mustFilter';
 import { MUST_TYPES } from '@/domain/schemas/must';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { MUST_TYPE_APPEARANCES } from './mustAppearance';
 

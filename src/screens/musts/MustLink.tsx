@@ -1,5 +1,4 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -7,6 +6,7 @@ import { SectionHeading } from '@/components/Heading';
 import { Text } from '@/components/Text';
 import { isWebAddress } from '@/domain/musts';
 import { useActions } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
 export function MustLink({ link }: { link: string }) {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
 import { PageHeading } from '@/components/Heading';
 import type { Must } from '@/domain/schemas/must';
 import { useRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
 import { MustStatusCard } from './MustStatusCard';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/IconTile';
 import { SwipeRow } from '@/components/list/SwipeRow';
 import type { Must } from '@/domain/schemas/must';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 
 import { MUST_TYPE_APPEARANCES } from './mustAppearance';

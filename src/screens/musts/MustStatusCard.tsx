@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { HeroCard } from '@/components/HeroCard';
 import { Icon } from '@/components/Icon';
 import type { IconAppearance } from '@/components/IconTile';
 import { toLocalDate } from '@/domain/dates';
 import type { Must } from '@/domain/schemas/must';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useColors } from '@/theme/ThemeContext';
 
 import { MUST_TYPE_APPEARANCES } from './mustAppearance';

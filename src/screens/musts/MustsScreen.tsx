@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,6 +9,7 @@ import type { MustFilter } from '@/domain/mustFilter';
 import { countTodoMusts } from '@/domain/mustList';
 import type { Must } from '@/domain/schemas/must';
 import { useData, useSortOrder } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { MUST_TYPE_APPEARANCES } from './mustAppearance';
 import { MustFilterBar } from './MustFilterBar';

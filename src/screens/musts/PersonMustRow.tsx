@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/list/ListRow';
 import type { Must } from '@/domain/schemas/must';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 
 import { MUST_TYPE_APPEARANCES } from './mustAppearance';

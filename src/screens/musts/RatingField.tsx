@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { FormField } from '@/components/form/formField';
 import { PressScale } from '@/components/PressScale';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { useTranslation } from '@/hooks/useTranslation';
 import { playLightHaptic } from '@/services/haptics';
 import { minHeight, spacing } from '@/theme/tokens';
 

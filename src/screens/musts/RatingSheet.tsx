@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { FormSheet } from '@/components/layout/FormSheet';
 import { ratingInputSchema } from '@/domain/musts';
 import type { Must } from '@/domain/schemas/must';
@@ -7,6 +5,7 @@ import { useActions } from '@/hooks/useAppStore';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useSheetRecord } from '@/hooks/useSheetRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { RatingField } from './RatingField';

@@ -8,10 +8,13 @@ import { useListFilter } from '@/hooks/useListFilter';
 /** Holds the list's filter, and clears its `retainedIds` when the tab is left. */
 export function useMustFilter() {
   const [filter, setFilter] = useListFilter(useData('musts'), MUST_FILTER_RULES);
-  // Unlike focus, this stays true while a sheet or a stack screen covers the tab.
-  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'musts');
+  const hasRetainedIds = filter.retainedIds.length > 0;
+  // Unlike focus, the selected tab does not change while a sheet or a stack screen covers it.
+  const shouldClearIds = useNavigationState(
+    ({ routes, index }) => hasRetainedIds && routes[index]?.name !== 'musts',
+  );
 
-  if (!isTabSelected && filter.retainedIds.length > 0) {
+  if (shouldClearIds) {
     setFilter((currentFilter) => ({ ...currentFilter, retainedIds: [] }));
   }
 

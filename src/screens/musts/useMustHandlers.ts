@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { Must } from '@/domain/schemas/must';
 import { useActions } from '@/hooks/useAppStore';
 import { useNamedDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Returns the handlers that a must's row and its detail screen share. */
 export function useMustHandlers() {

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { CardSection } from '@/components/list/SectionCardList';
 import type { MustFilter } from '@/domain/mustFilter';
@@ -9,6 +8,7 @@ import type { Must } from '@/domain/schemas/must';
 import type { SortOrders } from '@/domain/schemas/settings';
 import { useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getPaletteForId } from '@/theme/paletteForId';
 
 const NO_RECOMMENDER_ID = 'recommender:none';

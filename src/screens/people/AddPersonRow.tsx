@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Emphasis } from '@/components/Emphasis';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/list/ListRow';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface Props {
   /** Empty until a name is typed. */

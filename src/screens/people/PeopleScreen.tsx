@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -9,6 +8,7 @@ import { RecordList } from '@/components/list/RecordList';
 import { SearchField } from '@/components/SearchField';
 import { SECTION_ICONS } from '@/components/sectionIcons';
 import { matchesQuery } from '@/domain/textFolding';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 

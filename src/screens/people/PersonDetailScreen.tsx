@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { SectionHeading } from '@/components/Heading';
 import { PageScreen } from '@/components/layout/PageScreen';
 import { RecordList } from '@/components/list/RecordList';
 import { useRouteRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { PersonHeading } from './PersonHeading';

@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -16,6 +15,7 @@ import { isSameName } from '@/domain/uniqueNames';
 import { useActions } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { AddPersonRow } from './AddPersonRow';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { TextField } from '@/components/form/TextField';
@@ -7,6 +6,7 @@ import { MAX_NAME_LENGTH } from '@/domain/schemas/fields';
 import { useActions } from '@/hooks/useAppStore';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useSheetRecord } from '@/hooks/useSheetRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { usePersonNameSchema } from './usePersonNameSchema';

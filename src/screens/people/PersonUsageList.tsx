@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type IconAppearance, IconTile } from '@/components/IconTile';
@@ -10,6 +9,7 @@ import { calculateRemainder, getRepaidAmount } from '@/domain/repayments';
 import type { Iou } from '@/domain/schemas/iou';
 import { useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 import { spacing } from '@/theme/tokens';
 

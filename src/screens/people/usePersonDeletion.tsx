@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { getPersonUsage, isPersonInUse, type PersonUsage } from '@/domain/personUsage';
 import type { Person } from '@/domain/schemas/person';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useNamedDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useDialog } from '@/hooks/useDialog';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { PersonUsageList } from './PersonUsageList';
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getRecommendations } from '@/domain/people';
 import type { Identified } from '@/domain/records';
@@ -8,6 +7,7 @@ import type { Must } from '@/domain/schemas/must';
 import type { Rotation } from '@/domain/schemas/rotation';
 import type { ShoutGroup } from '@/domain/schemas/shout';
 import { useData } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { usePersonUsage } from './usePersonUsage';
 

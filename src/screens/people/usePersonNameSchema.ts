@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { createPersonNameSchema } from '@/domain/people';
 import { useData } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Returns the schema for the name of a new person, or of the person with `editedId`. */
 export function usePersonNameSchema(editedId?: string) {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countUsageByPerson } from '@/domain/personUsage';
 import { useData } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 
 const USAGE_KEYS = ['shoutGroups', 'rotations', 'openIous'] as const;

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { FieldRow } from '@/components/form/FieldRow';
 import type { FormField } from '@/components/form/formField';
 import { ADVANCE_NOTICE_DAY_OPTIONS } from '@/domain/reminders';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useServices } from '@/services/ServicesContext';
 
 import { formatAdvanceNotice } from './intervalText';

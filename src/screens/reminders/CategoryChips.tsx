@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipBar } from '@/components/Chip';
 import { sortCategories } from '@/domain/categories';
 import { useData } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { getCategoryAppearance } from '../categories/categoryAppearance';
 

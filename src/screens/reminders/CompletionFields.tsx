@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PastDateField } from '@/components/form/DateChipsField';
@@ -6,6 +5,7 @@ import { TextField } from '@/components/form/TextField';
 import type { CompletionInput } from '@/domain/completions';
 import { MAX_COMPLETION_NOTE_LENGTH } from '@/domain/schemas/reminder';
 import type { SaveForm } from '@/hooks/useSaveForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function CompletionFields({ form }: { form: SaveForm<CompletionInput> }) {
   const { t } = useTranslation();

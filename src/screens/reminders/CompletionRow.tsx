@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HistoryRow } from '@/components/list/HistoryRow';
 import { calculateGap } from '@/domain/completionGaps';
 import type { Completion } from '@/domain/schemas/reminder';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { formatDuration } from './intervalText';
 

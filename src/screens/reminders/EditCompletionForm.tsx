@@ -1,5 +1,4 @@
 import { useSelector } from '@tanstack/react-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/layout/FormSheet';
 import { applyEditedCompletion, createCompletionInputSchema } from '@/domain/completions';
@@ -9,6 +8,7 @@ import { useActions, useToday } from '@/hooks/useAppStore';
 import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { CompletionFields } from './CompletionFields';
 import { NextDuePreview } from './NextDuePreview';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '@/components/form/FieldError';
@@ -9,6 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { MAX_INTERVAL_COUNT } from '@/domain/schemas/reminder';
+import { useTranslation } from '@/hooks/useTranslation';
 import { iconSize, minHeight, spacing } from '@/theme/tokens';
 
 /** A stepper whose number can also be typed. */

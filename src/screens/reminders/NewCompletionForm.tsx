@@ -1,5 +1,4 @@
 import { useSelector } from '@tanstack/react-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/layout/FormSheet';
 import { applyNewCompletion, createCompletionInputSchema, isBackdated } from '@/domain/completions';
@@ -7,6 +6,7 @@ import type { Reminder } from '@/domain/schemas/reminder';
 import { useActions, useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { CompletionFields } from './CompletionFields';
 import { NextDuePreview } from './NextDuePreview';

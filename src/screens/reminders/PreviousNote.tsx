@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';
 

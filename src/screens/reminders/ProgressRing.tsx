@@ -1,6 +1,12 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, withDelay, withTiming } from 'react-native-reanimated';
-import { Circle, Svg } from 'react-native-svg';
+import Animated, {
+  useAnimatedProps,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import { Circle, type CircleProps, Svg } from 'react-native-svg';
 
 import { Icon } from '@/components/Icon';
 import { calculateProgress } from '@/domain/reminders';
@@ -14,6 +20,24 @@ import { getCategoryAppearance } from '../categories/categoryAppearance';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
+interface AnimatedArcProps extends CircleProps {
+  initialDashOffset: number;
+  dashOffset: number;
+}
+
+function AnimatedArc({ initialDashOffset, dashOffset, ...circleProps }: AnimatedArcProps) {
+  const animatedOffset = useSharedValue(initialDashOffset);
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: animatedOffset.get() }));
+
+  useEffect(() => {
+    animatedOffset.set(
+      withDelay(duration.fast, withTiming(dashOffset, { duration: duration.standard })),
+    );
+  }, [animatedOffset, dashOffset]);
+
+  return <AnimatedCircle {...circleProps} animatedProps={animatedProps} />;
+}
+
 /** The category icon inside a ring that fills as the reminder's interval elapses. */
 export function ProgressRing({ reminder, size }: { reminder: Reminder; size: number }) {
   const colors = useColors();
@@ -26,30 +50,39 @@ export function ProgressRing({ reminder, size }: { reminder: Reminder; size: num
     cx: size / 2,
     cy: size / 2,
     r: (size - strokeWidth) / 2,
+    stroke: color,
     strokeWidth,
     fill: 'none',
   };
   const circumference = 2 * Math.PI * circle.r;
-  const unfilledLength = circumference * (1 - calculateProgress(reminder, today));
-  const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: withDelay(
-      duration.fast,
-      withTiming(unfilledLength, { duration: duration.standard }),
-    ),
-  }));
+  const arc = { ...circle, strokeLinecap: 'round', strokeDasharray: circumference } as const;
+  const dashOffset = circumference * (1 - calculateProgress(reminder, today));
+
+  // Only a change to the same reminder animates, so a recycled row mounts no animation.
+  const currentState = {
+    reminderId: reminder.id,
+    initialDashOffset: dashOffset,
+    isAnimated: false,
+  };
+  const [state, setState] = useState(currentState);
+  if (state.reminderId !== reminder.id) setState(currentState);
+  else if (!state.isAnimated && state.initialDashOffset !== dashOffset)
+    setState({ ...state, isAnimated: true });
 
   return (
     <View style={[styles.container, { width: size, height: size }]}>
       <View style={styles.ring}>
         <Svg width={size} height={size}>
-          <Circle {...circle} stroke={color} strokeOpacity={0.2} />
-          <AnimatedCircle
-            {...circle}
-            stroke={color}
-            strokeLinecap="round"
-            strokeDasharray={circumference}
-            animatedProps={animatedProps}
-          />
+          <Circle {...circle} strokeOpacity={0.2} />
+          {state.isAnimated ? (
+            <AnimatedArc
+              {...arc}
+              initialDashOffset={state.initialDashOffset}
+              dashOffset={dashOffset}
+            />
+          ) : (
+            <Circle {...arc} strokeDashoffset={dashOffset} />
+          )}
         </Svg>
       </View>
       <Icon name={icon} size={size / 2} color={color} />

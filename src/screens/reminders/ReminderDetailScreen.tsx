@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PageScreen } from '@/components/layout/PageScreen';
 import { RecordList } from '@/components/list/RecordList';
 import { getCompletionHistory } from '@/domain/completions';
 import { useData } from '@/hooks/useAppStore';
 import { useRouteRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { CompletionRow } from './CompletionRow';

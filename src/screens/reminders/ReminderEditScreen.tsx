@@ -1,5 +1,4 @@
 import { useSelector } from '@tanstack/react-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChipsField } from '@/components/form/ChipsField';
 import { DateRowField } from '@/components/form/DateRowField';
@@ -10,6 +9,7 @@ import { TitleField } from '@/components/form/TitleField';
 import { SectionHeading } from '@/components/Heading';
 import { EditorScreen } from '@/components/layout/EditorScreen';
 import { INTERVAL_UNITS } from '@/domain/schemas/reminder';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { AdvanceNoticeField } from './AdvanceNoticeField';

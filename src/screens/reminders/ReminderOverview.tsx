@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PageHeading, SectionHeading } from '@/components/Heading';
@@ -9,6 +8,7 @@ import type { Completion, Reminder } from '@/domain/schemas/reminder';
 import { useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 import { spacing } from '@/theme/tokens';
 

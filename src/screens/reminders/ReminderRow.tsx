@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Emphasis } from '@/components/Emphasis';
 import { SwipeRow } from '@/components/list/SwipeRow';
@@ -8,6 +7,7 @@ import type { Reminder } from '@/domain/schemas/reminder';
 import { useActions, useAppState, useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 import { DETAIL_SEPARATOR } from '@/i18n/joinDetails';
 
 import { formatFrequency } from './intervalText';
@@ -39,8 +39,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
           {DETAIL_SEPARATOR + formatFrequency(t, reminder)}
         </>
       }
-      // The key stops a recycled row from animating from another reminder's progress.
-      leading={<ProgressRing key={reminderId} reminder={reminder} size={42} />}
+      leading={<ProgressRing reminder={reminder} size={42} />}
       checkbox={{
         isChecked: isJustCompleted,
         accessibilityLabel: t('common.markRecordDone', { name: title }),

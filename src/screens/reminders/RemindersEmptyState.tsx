@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ButtonProps } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
 const SUGGESTIONS = [

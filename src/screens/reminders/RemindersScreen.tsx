@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { Emphasis } from '@/components/Emphasis';
@@ -11,6 +10,7 @@ import type { Reminder } from '@/domain/schemas/reminder';
 import { useData, useSortOrder } from '@/hooks/useAppStore';
 import { useListFilter } from '@/hooks/useListFilter';
 import { useRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import { DETAIL_SEPARATOR } from '@/i18n/joinDetails';
 
 import { CategoryChips } from './CategoryChips';

@@ -1,4 +1,4 @@
-import { Trans, useTranslation } from 'react-i18next';
+import { Trans } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Emphasis } from '@/components/Emphasis';
@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { intervalInputSchema, type ReminderFormValues } from '@/domain/reminders';
 import { useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
 import { formatDuration } from './intervalText';

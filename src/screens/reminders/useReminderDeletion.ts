@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { getCompletionHistory } from '@/domain/completions';
 import type { Reminder } from '@/domain/schemas/reminder';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useNamedDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function useReminderDeletion(): (reminder: Reminder) => void {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { CardSection } from '@/components/list/SectionCardList';
 import { groupReminders } from '@/domain/reminderList';
@@ -8,6 +7,7 @@ import type { Reminder } from '@/domain/schemas/reminder';
 import type { SortOrders } from '@/domain/schemas/settings';
 import { useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { getCategoryAppearance } from '../categories/categoryAppearance';
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Emphasis } from '@/components/Emphasis';
@@ -7,6 +6,7 @@ import { ListRow } from '@/components/list/ListRow';
 import type { SearchResult } from '@/domain/search';
 import { highlightExcerpt, highlightText, type TextSegment } from '@/domain/searchHighlight';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { DETAIL_SEPARATOR } from '@/i18n/joinDetails';
 
 import { useEntryPresentation } from './useEntryPresentation';

@@ -1,5 +1,4 @@
 import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -7,6 +6,7 @@ import type { IconAppearance } from '@/components/IconTile';
 import { SectionCardList } from '@/components/list/SectionCardList';
 import { SECTION_ICONS } from '@/components/sectionIcons';
 import { searchRecords, type SearchResult, type SearchSection } from '@/domain/search';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { SearchResultRow } from './SearchResultRow';
 import { useSearchIndex } from './useSearchIndex';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +6,7 @@ import { BottomOverlay } from '@/components/layout/BottomOverlay';
 import { SearchField } from '@/components/SearchField';
 import { TextButton } from '@/components/TextButton';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { inset, spacing } from '@/theme/tokens';
 

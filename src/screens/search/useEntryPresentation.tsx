@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
 import { IconTile } from '@/components/IconTile';
@@ -9,6 +8,7 @@ import { isPartlyRepaid } from '@/domain/repayments';
 import type { SearchEntry } from '@/domain/searchIndex';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getPaletteForId } from '@/theme/paletteForId';
 
 import { getCategoryAppearance } from '../categories/categoryAppearance';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
@@ -8,6 +7,7 @@ import { SectionHeading } from '@/components/Heading';
 import type { Settings } from '@/domain/schemas/settings';
 import { useActions, useData } from '@/hooks/useAppStore';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { PermissionRow } from './PermissionRow';
 import { useSystemSettings } from './useSystemSettings';

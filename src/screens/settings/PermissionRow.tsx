@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/Button';
 import { FieldRow } from '@/components/form/FieldRow';
 import { useActions, useAppState } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useSystemSettings } from './useSystemSettings';
 

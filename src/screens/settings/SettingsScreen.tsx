@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
@@ -9,6 +8,7 @@ import { TallyMarks } from '@/components/TallyMarks';
 import { Text } from '@/components/Text';
 import { useData } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useActions } from '@/hooks/useAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useServices } from '@/services/ServicesContext';
 
 /** Returns a function that opens the app's page in the system settings. */

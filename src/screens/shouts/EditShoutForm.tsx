@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { FormSheet } from '@/components/layout/FormSheet';
 import { getLaterDate } from '@/domain/dates';
 import type { Shout, ShoutGroup } from '@/domain/schemas/shout';
@@ -10,6 +8,7 @@ import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useServices } from '@/services/ServicesContext';
 
 import { ShoutFields } from './ShoutFields';

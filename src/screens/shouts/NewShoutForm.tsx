@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { FormSheet } from '@/components/layout/FormSheet';
 import { OWNER_ID } from '@/domain/schemas/person';
 import type { Shout, ShoutGroup } from '@/domain/schemas/shout';
@@ -13,6 +11,7 @@ import { useActions, useToday } from '@/hooks/useAppStore';
 import { useDefaultCurrency } from '@/hooks/useDefaultCurrency';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useServices } from '@/services/ServicesContext';
 
 import { ShoutFields } from './ShoutFields';

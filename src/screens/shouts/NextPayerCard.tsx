@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -9,6 +8,7 @@ import type { ShoutGroupKind } from '@/domain/schemas/shout';
 import type { NextPayerReason } from '@/domain/shoutTallies';
 import { useToday } from '@/hooks/useAppStore';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -9,6 +8,7 @@ import type { FormField } from '@/components/form/formField';
 import { TilesField } from '@/components/form/TilesField';
 import { ChoiceRow } from '@/components/list/ChoiceRow';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
 /** `columnCount` fits every name at 320 pt. `collapsedCount` payers show before Show all. */

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/list/ListRow';
 import type { ShoutGroup } from '@/domain/schemas/shout';
 import { getNextPayerId } from '@/domain/shouts';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 
 import { SHOUT_KIND_APPEARANCES } from './shoutAppearance';

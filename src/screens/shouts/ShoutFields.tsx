@@ -1,11 +1,11 @@
 import { useSelector } from '@tanstack/react-form';
-import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/form/AmountField';
 import { PastDateField } from '@/components/form/DateChipsField';
 import { OptionalNoteField } from '@/components/form/OptionalNoteField';
 import type { ShoutFormValues } from '@/domain/shouts';
 import type { SaveForm } from '@/hooks/useSaveForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { PayerField } from './PayerField';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
@@ -13,6 +12,7 @@ import type { ShoutGroupSummary } from '@/domain/shoutList';
 import { getNextPayerId } from '@/domain/shouts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { SHOUT_KIND_APPEARANCES } from './shoutAppearance';
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PageHeading, SectionHeading } from '@/components/Heading';
 import { RecordList } from '@/components/list/RecordList';
@@ -7,6 +6,7 @@ import type { Shout, ShoutGroup } from '@/domain/schemas/shout';
 import { getNextPayerId } from '@/domain/shouts';
 import { getMemberTallies, getNextPayerReason, type MemberTally } from '@/domain/shoutTallies';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 
 import { NextPayerCard } from './NextPayerCard';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { PageScreen } from '@/components/layout/PageScreen';
 import { useRouteRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { ShoutGroupDetailList } from './ShoutGroupDetailList';

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { MembersField } from '@/components/form/MembersField';
 import { TilesField } from '@/components/form/TilesField';
 import { TitleField } from '@/components/form/TitleField';
@@ -11,6 +9,7 @@ import { type ShoutGroupInput, shoutGroupInputSchema } from '@/domain/shoutGroup
 import { useActions } from '@/hooks/useAppStore';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { SHOUT_KIND_APPEARANCES } from './shoutAppearance';

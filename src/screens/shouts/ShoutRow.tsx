@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HistoryRow } from '@/components/list/HistoryRow';
 import type { Shout } from '@/domain/schemas/shout';
 import { getShoutMoney } from '@/domain/shoutTallies';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 
 interface Props {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -13,6 +12,7 @@ import {
 } from '@/domain/shoutList';
 import { useData, useSortOrder } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { SHOUT_KIND_APPEARANCES } from './shoutAppearance';
 import { ShoutGroupCard } from './ShoutGroupCard';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -7,6 +6,7 @@ import { TallyMarks } from '@/components/TallyMarks';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';

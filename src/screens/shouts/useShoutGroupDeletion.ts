@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ShoutGroup } from '@/domain/schemas/shout';
 import { getShoutHistory } from '@/domain/shouts';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useNamedDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function useShoutGroupDeletion(): (group: ShoutGroup) => void {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -12,6 +11,7 @@ import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { useSheetRecord } from '@/hooks/useSheetRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 import { minHeight } from '@/theme/tokens';
 

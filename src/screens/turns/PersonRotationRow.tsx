@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/list/ListRow';
 import { SECTION_ICONS } from '@/components/sectionIcons';
 import { getCurrentMemberId, getPrecedingMemberId } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getPaletteForId } from '@/theme/paletteForId';
 
 import { useTurnText } from './useTurnText';

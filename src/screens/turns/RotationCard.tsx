@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -12,6 +11,7 @@ import { OWNER_ID } from '@/domain/schemas/person';
 import type { Rotation, TurnEvent } from '@/domain/schemas/rotation';
 import type { AdvanceAction } from '@/domain/turnEvents';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getPaletteForId } from '@/theme/paletteForId';
 
 import { useTurnText } from './useTurnText';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
@@ -6,6 +5,7 @@ import { Text } from '@/components/Text';
 import { getCurrentMemberId, getWaitingMemberIds } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useColors } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 import { getMaxFontScale, type TextVariant } from '@/theme/typography';

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PageScreen } from '@/components/layout/PageScreen';
 import { getTurnHistory } from '@/domain/turnEvents';
 import { useData } from '@/hooks/useAppStore';
 import { useRouteRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { RotationDetailList } from './RotationDetailList';

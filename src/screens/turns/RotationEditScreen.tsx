@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { MembersField } from '@/components/form/MembersField';
 import { TitleField } from '@/components/form/TitleField';
 import { EditorScreen } from '@/components/layout/EditorScreen';
@@ -8,6 +6,7 @@ import { useActions } from '@/hooks/useAppStore';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useRecord } from '@/hooks/useRecord';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function RotationEditScreen({ route }: ScreenProps<'RotationEdit'>) {

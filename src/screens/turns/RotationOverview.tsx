@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -9,6 +8,7 @@ import { HeroCard } from '@/components/HeroCard';
 import { getCurrentMemberId, getNextMemberId } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getPaletteForId } from '@/theme/paletteForId';
 import { spacing } from '@/theme/tokens';
 

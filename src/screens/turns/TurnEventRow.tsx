@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HistoryRow } from '@/components/list/HistoryRow';
 import { toLocalDate } from '@/domain/dates';
@@ -7,6 +6,7 @@ import type { TurnEvent } from '@/domain/schemas/rotation';
 import { useActions } from '@/hooks/useAppStore';
 import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useTurnText } from './useTurnText';
 

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { SectionHeading } from '@/components/Heading';
 import type { TurnEvent } from '@/domain/schemas/rotation';
 import { countTurns } from '@/domain/turnEvents';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
 
 import { HistoryTally } from '../reminders/HistoryTally';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,6 +9,7 @@ import { SECTION_ICONS } from '@/components/sectionIcons';
 import { countOwnerTurns, listRotations } from '@/domain/rotationList';
 import { useData, useSortOrder } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { RotationCard } from './RotationCard';
 import { useRotationAdvance } from './useRotationAdvance';

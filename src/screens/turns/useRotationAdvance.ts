@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getCurrentMemberId, getNextMemberId } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
@@ -7,6 +6,7 @@ import type { AdvanceAction } from '@/domain/turnEvents';
 import { useActions } from '@/hooks/useAppStore';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useTurnText } from './useTurnText';
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Rotation } from '@/domain/schemas/rotation';
 import { getTurnHistory } from '@/domain/turnEvents';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useNamedDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function useRotationDeletion(): (group: Rotation) => void {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { toLocalDate } from '@/domain/dates';
 import { OWNER_ID } from '@/domain/schemas/person';
 import type { TurnEvent } from '@/domain/schemas/rotation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePersonName } from '@/hooks/usePersonName';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Returns the formatters for sentences about a member, whose grammar differs for the owner. */
 export function useTurnText() {
