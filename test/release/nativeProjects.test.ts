@@ -77,6 +77,12 @@ describe('generated iOS project', () => {
     );
   });
 
+  it('writes debug information to a source map in release builds', () => {
+    expect(readGeneratedFile('ios/Tallymate.xcodeproj/project.pbxproj')).toMatch(
+      /SOURCEMAP_FILE = "[^"]+\.map";\s*};\s*name = Release;/,
+    );
+  });
+
   it('declares no tracking', () => {
     expect(readPrivacyManifest()).toMatch(/<key>NSPrivacyTracking<\/key>\s*<false\/>/);
   });
