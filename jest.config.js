@@ -14,6 +14,7 @@ function createPlatformProject(platform) {
       ...sourceAlias,
       // Metro loads gesture-handler's src/. Its compiled build has no usable worklets.
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
     },
     transformIgnorePatterns: [
       '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))',
