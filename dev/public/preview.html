@@ -74,6 +74,7 @@
       <a href="?">Your own data</a>
       <a href="?fixture=sample">Sample data</a>
       <a href="?fixture=longText">Longest text</a>
+      <a href="?fixture=longLists">Many categories and members</a>
       <a href="?fixture=large">Very large data</a>
       <a href="?fixture=sample&permission=denied">Notifications denied</a>
       <a href="?fixture=sample&storage=failing">Saving fails</a>

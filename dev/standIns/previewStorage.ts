@@ -6,12 +6,14 @@ import { saveAllData } from '@/storage/saveData';
 
 import { FakeStorage } from '../../test/fakes/storage';
 import { generateData, LARGE_SCALE } from '../fixtures/generatedData';
+import { createLongListsData } from '../fixtures/longListsData';
 import { createLongTextData } from '../fixtures/longTextData';
 import { createSampleData } from '../fixtures/sampleData';
 
 const FIXTURES: Record<string, (today: string) => AppData> = {
   sample: createSampleData,
   longText: createLongTextData,
+  longLists: createLongListsData,
   large: (today) => generateData(today, LARGE_SCALE),
 };
 

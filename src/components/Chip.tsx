@@ -1,15 +1,15 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import { useColors } from '@/theme/ThemeContext';
-import { iconSize, inset, minHeight, radius, spacing } from '@/theme/tokens';
+import { iconSize, minHeight, radius, spacing } from '@/theme/tokens';
 import { getMaxFontScale, typography } from '@/theme/typography';
 
 import { Icon, type IconName } from './Icon';
 import { PressScale } from './PressScale';
 
-const HIT_SLOP = (minHeight.touchTarget - minHeight.chip) / 2;
+export const CHIP_HIT_SLOP = (minHeight.touchTarget - minHeight.chip) / 2;
 
 interface Props {
   label: string;
@@ -34,7 +34,7 @@ export function Chip({ label, onPress, isSelected = false, icon, fill = 'surface
           showSelectedCheck={false}
           accessibilityLabel={label}
           icon={icon && (() => <Icon name={icon} size={iconSize.chip} color={labelColor} />)}
-          hitSlop={HIT_SLOP}
+          hitSlop={CHIP_HIT_SLOP}
           rippleColor="transparent"
           maxFontSizeMultiplier={getMaxFontScale('chip')}
           style={[
@@ -56,20 +56,6 @@ export function ChipGroup({ isCentered, children }: PropsWithChildren<{ isCenter
   return <View style={[styles.group, isCentered && styles.centeredGroup]}>{children}</View>;
 }
 
-/** Lays a tab's filter chips out in one row that scrolls. */
-export function ChipBar({ children }: PropsWithChildren) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.barContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   chip: { borderRadius: radius.pill, borderWidth: 0 },
   chipWithIcon: { paddingLeft: spacing.xs },
@@ -80,14 +66,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: 5,
     rowGap: spacing.md,
-    paddingVertical: HIT_SLOP,
+    paddingVertical: CHIP_HIT_SLOP,
   },
   centeredGroup: { justifyContent: 'center' },
-  bar: { flexGrow: 0, flexShrink: 0 },
-  barContent: {
-    gap: spacing.md,
-    paddingHorizontal: inset.card,
-    paddingTop: HIT_SLOP,
-    paddingBottom: spacing.lg,
-  },
 });

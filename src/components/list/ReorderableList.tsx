@@ -6,6 +6,8 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { playLightHaptic } from '@/services/haptics';
 import { spacing } from '@/theme/tokens';
 
+import { PageButtons } from './PageButtons';
+import { usePagination } from './usePagination';
 import { IconTarget } from '../IconButton';
 import { ScrollViewRefContext } from '../layout/ScrollViewRefContext';
 
@@ -27,12 +29,15 @@ export function ReorderableList<Item extends { id: string; name: string }>({
   const scrollViewRef = useContext(ScrollViewRefContext);
   // The grid keeps a dragged order, so it is remounted if that order is not applied.
   const [gridKey, setGridKey] = useState(0);
+  const pagination = usePagination(items.length);
+  const { startIndex, endIndex } = pagination;
 
   const moveRow = (id: string, targetIndex: number) => {
     if (targetIndex < 0 || targetIndex >= items.length) return;
     const orderedIds = items.map((item) => item.id).filter((otherId) => otherId !== id);
     orderedIds.splice(targetIndex, 0, id);
-    if (!onReorder(orderedIds)) setGridKey(gridKey + 1);
+    if (onReorder(orderedIds)) pagination.showIndex(targetIndex);
+    else setGridKey(gridKey + 1);
   };
 
   const renderDragHandle = ({ id, name }: Item, index: number) => (
@@ -56,24 +61,28 @@ export function ReorderableList<Item extends { id: string; name: string }>({
   );
 
   return (
-    <Sortable.Grid
-      key={gridKey}
-      data={items}
-      renderItem={({ item, index }) => renderRow(item, renderDragHandle(item, index))}
-      onDragStart={playLightHaptic}
-      onDragEnd={({ key, fromIndex, toIndex }) => {
-        if (fromIndex !== toIndex) moveRow(key, toIndex);
-      }}
-      scrollableRef={scrollViewRef}
-      customHandle
-      dragActivationDelay={0}
-      enableActiveItemSnap={false}
-      activeItemScale={1.02}
-      inactiveItemOpacity={1}
-      overDrag="vertical"
-      itemEntering={null}
-      itemExiting={null}
-    />
+    <PageButtons pagination={pagination}>
+      <Sortable.Grid
+        key={gridKey}
+        data={items.slice(startIndex, endIndex)}
+        renderItem={({ item, index }) =>
+          renderRow(item, renderDragHandle(item, startIndex + index))
+        }
+        onDragStart={playLightHaptic}
+        onDragEnd={({ key, fromIndex, toIndex }) => {
+          if (fromIndex !== toIndex) moveRow(key, startIndex + toIndex);
+        }}
+        scrollableRef={scrollViewRef}
+        customHandle
+        dragActivationDelay={0}
+        enableActiveItemSnap={false}
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        overDrag="vertical"
+        itemEntering={null}
+        itemExiting={null}
+      />
+    </PageButtons>
   );
 }
 

@@ -29,6 +29,7 @@ export const common = {
   markRecordDone: 'Mark {{name}} done',
   reorder: 'Reorder {{name}}',
   position: '{{position}} of {{total}}',
+  showPage: 'Show {{first}}–{{last}} of {{total}}',
   moveUp: 'Move up',
   moveDown: 'Move down',
   you: 'You',

@@ -1,9 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { IconTile } from '@/components/IconTile';
-import { contentStyles } from '@/components/layout/contentStyles';
 import { Sheet } from '@/components/layout/Sheet';
 import { ChoiceRow } from '@/components/list/ChoiceRow';
+import { SheetList } from '@/components/list/SheetList';
 import { sortCategories } from '@/domain/categories';
 import type { Category } from '@/domain/schemas/category';
 import { useData } from '@/hooks/useAppStore';
@@ -19,6 +17,10 @@ export function CategoryPickerSheet({ route, navigation }: ScreenProps<'Category
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const categories = useData('categories');
+  const options = [...sortCategories(categories), null].map((category) => ({
+    id: category ? `category:${category.id}` : 'uncategorised',
+    category,
+  }));
 
   const pickCategory = (category: Category | null) => {
     sendPickerResult(pickerId, category ? [category.id] : []);
@@ -43,26 +45,18 @@ export function CategoryPickerSheet({ route, navigation }: ScreenProps<'Category
           : undefined
       }
     >
-      <ScrollView
-        nestedScrollEnabled
-        style={styles.list}
-        contentContainerStyle={contentStyles.sheet}
-      >
-        {[...sortCategories(categories), null].map((category) => (
+      <SheetList
+        data={options}
+        renderItem={({ item: { category } }) => (
           <ChoiceRow
-            key={category?.id ?? ''}
             role="radio"
             title={category?.name ?? t('categories.uncategorised')}
             leading={<IconTile {...getCategoryAppearance(category)} />}
             isSelected={(category?.id ?? null) === selectedId}
             onPress={() => pickCategory(category)}
           />
-        ))}
-      </ScrollView>
+        )}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexGrow: 0 },
-});

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { Chip, ChipBar } from '@/components/Chip';
+import { ChipBar } from '@/components/ChipBar';
 import { SegmentTabs } from '@/components/SegmentTabs';
 import type { MustFilter } from '@/domain/mustFilter';
 import { MUST_TYPES } from '@/domain/schemas/must';
@@ -24,24 +24,15 @@ export const MustFilterBar = memo(function MustFilterBar({ status, type, onChang
         selectedValue={status}
         onSelect={(selectedStatus) => onChange(selectedStatus, type)}
       />
-      <ChipBar>
-        <Chip
-          label={t('common.all')}
-          fill="card"
-          isSelected={type === null}
-          onPress={() => onChange(status, null)}
-        />
-        {MUST_TYPES.map((chipType) => (
-          <Chip
-            key={chipType}
-            label={t(`musts.types.${chipType}`)}
-            icon={MUST_TYPE_APPEARANCES[chipType].icon}
-            fill="card"
-            isSelected={chipType === type}
-            onPress={() => onChange(status, chipType)}
-          />
-        ))}
-      </ChipBar>
+      <ChipBar
+        options={MUST_TYPES.map((value) => ({
+          value,
+          label: t(`musts.types.${value}`),
+          icon: MUST_TYPE_APPEARANCES[value].icon,
+        }))}
+        selectedValue={type}
+        onSelect={(selectedType) => onChange(status, selectedType)}
+      />
     </>
   );
 });

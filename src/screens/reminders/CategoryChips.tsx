@@ -1,9 +1,8 @@
 import { memo } from 'react';
 
-import { Chip, ChipBar } from '@/components/Chip';
+import { ChipBar } from '@/components/ChipBar';
 import { sortCategories } from '@/domain/categories';
 import { useData } from '@/hooks/useAppStore';
-import { useTranslation } from '@/hooks/useTranslation';
 
 import { getCategoryAppearance } from '../categories/categoryAppearance';
 
@@ -14,28 +13,18 @@ interface Props {
 }
 
 export const CategoryChips = memo(function CategoryChips({ selectedId, onSelect }: Props) {
-  const { t } = useTranslation();
   const categories = useData('categories');
 
   if (categories.length === 0) return null;
   return (
-    <ChipBar>
-      <Chip
-        label={t('common.all')}
-        fill="card"
-        isSelected={selectedId === null}
-        onPress={() => onSelect(null)}
-      />
-      {sortCategories(categories).map((category) => (
-        <Chip
-          key={category.id}
-          label={category.name}
-          icon={getCategoryAppearance(category).icon}
-          fill="card"
-          isSelected={category.id === selectedId}
-          onPress={() => onSelect(category.id)}
-        />
-      ))}
-    </ChipBar>
+    <ChipBar
+      options={sortCategories(categories).map((category) => ({
+        value: category.id,
+        label: category.name,
+        icon: getCategoryAppearance(category).icon,
+      }))}
+      selectedValue={selectedId}
+      onSelect={onSelect}
+    />
   );
 });

@@ -7,6 +7,8 @@ import { FieldLabel } from '@/components/form/FieldLabel';
 import type { FormField } from '@/components/form/formField';
 import { TilesField } from '@/components/form/TilesField';
 import { ChoiceRow } from '@/components/list/ChoiceRow';
+import { PageButtons } from '@/components/list/PageButtons';
+import { usePagination } from '@/components/list/usePagination';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
@@ -31,37 +33,46 @@ export function PayerField({ field, payerIds }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
   const label = t('shouts.sheet.payer');
   const { columnCount, collapsedCount } = getLayout(payerIds.map(getPersonName));
-  const visibleIds = isExpanded ? payerIds : payerIds.slice(0, collapsedCount);
+  const pagination = usePagination(payerIds.length);
+
+  const renderPayers = (visibleIds: readonly string[]) =>
+    columnCount > 1 ? (
+      <TilesField
+        field={field}
+        label={label}
+        columnCount={Math.min(columnCount, payerIds.length)}
+        options={visibleIds.map((payerId) => ({
+          value: payerId,
+          label: getPersonName(payerId),
+          image: <Avatar personId={payerId} size={44} />,
+        }))}
+      />
+    ) : (
+      <View role="radiogroup" aria-label={label}>
+        {visibleIds.map((payerId) => (
+          <ChoiceRow
+            key={payerId}
+            role="radio"
+            title={getPersonName(payerId)}
+            leading={<Avatar personId={payerId} />}
+            isSelected={payerId === field.state.value}
+            onPress={() => field.handleChange(payerId)}
+          />
+        ))}
+      </View>
+    );
 
   return (
     <View>
       <FieldLabel label={label} />
-      {columnCount > 1 ? (
-        <TilesField
-          field={field}
-          label={label}
-          columnCount={Math.min(columnCount, payerIds.length)}
-          options={visibleIds.map((payerId) => ({
-            value: payerId,
-            label: getPersonName(payerId),
-            image: <Avatar personId={payerId} size={44} />,
-          }))}
-        />
+      {isExpanded ? (
+        <PageButtons pagination={pagination}>
+          {renderPayers(payerIds.slice(pagination.startIndex, pagination.endIndex))}
+        </PageButtons>
       ) : (
-        <View role="radiogroup" aria-label={label}>
-          {visibleIds.map((payerId) => (
-            <ChoiceRow
-              key={payerId}
-              role="radio"
-              title={getPersonName(payerId)}
-              leading={<Avatar personId={payerId} />}
-              isSelected={payerId === field.state.value}
-              onPress={() => field.handleChange(payerId)}
-            />
-          ))}
-        </View>
+        renderPayers(payerIds.slice(0, collapsedCount))
       )}
-      {visibleIds.length < payerIds.length && (
+      {!isExpanded && payerIds.length > collapsedCount && (
         <Button
           label={t('shouts.sheet.showAllPayers', { count: payerIds.length })}
           icon="chevron-down"

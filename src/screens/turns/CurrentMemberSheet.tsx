@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Avatar } from '@/components/Avatar';
 import { Sheet } from '@/components/layout/Sheet';
 import { ChoiceRow } from '@/components/list/ChoiceRow';
-import { RecordList } from '@/components/list/RecordList';
+import { SheetList } from '@/components/list/SheetList';
 import { getCurrentMemberId } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
 import { useActions } from '@/hooks/useAppStore';
@@ -13,7 +11,6 @@ import { useSaveAction } from '@/hooks/useSaveAction';
 import { useSheetRecord } from '@/hooks/useSheetRecord';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
-import { minHeight } from '@/theme/tokens';
 
 import { useTurnText } from './useTurnText';
 
@@ -37,21 +34,18 @@ function CurrentMemberPicker({ rotation }: { rotation: Rotation }) {
 
   return (
     <Sheet title={t('turns.detail.pickerTitle')} subtitle={rotation.name}>
-      <View style={[styles.list, { maxHeight: members.length * minHeight.listRow }]}>
-        <RecordList
-          layout="sheet"
-          data={members}
-          renderItem={({ item: { id } }) => (
-            <ChoiceRow
-              role="radio"
-              title={getPersonName(id)}
-              leading={<Avatar personId={id} />}
-              isSelected={id === currentId}
-              onPress={id === currentId ? closeScreen : () => pickMember(id)}
-            />
-          )}
-        />
-      </View>
+      <SheetList
+        data={members}
+        renderItem={({ item: { id } }) => (
+          <ChoiceRow
+            role="radio"
+            title={getPersonName(id)}
+            leading={<Avatar personId={id} />}
+            isSelected={id === currentId}
+            onPress={id === currentId ? closeScreen : () => pickMember(id)}
+          />
+        )}
+      />
     </Sheet>
   );
 }
@@ -60,7 +54,3 @@ export function CurrentMemberSheet({ route }: ScreenProps<'CurrentMemberSheet'>)
   const rotation = useSheetRecord('rotations', route.params.rotationId);
   return rotation ? <CurrentMemberPicker rotation={rotation} /> : null;
 }
-
-const styles = StyleSheet.create({
-  list: { flexShrink: 1 },
-});

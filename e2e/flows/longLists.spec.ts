@@ -1,0 +1,31 @@
+import { expect } from '@playwright/test';
+
+import { dragElement } from '../support/gestures';
+import { getControl, openPreview, pressButton, test } from '../support/preview';
+
+const ROW_HEIGHT = 53;
+
+test.beforeEach(({ page }) => openPreview(page, { fixture: 'longLists' }));
+
+test('a drag on a later page moves the category by its index in the whole list', async ({
+  page,
+}) => {
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Categories/);
+  await pressButton(page, /^Show 41–90/);
+  const handle = getControl(page, 'button', /^Reorder .* 50$/);
+  await expect(handle).toHaveAttribute('aria-valuetext', /^55 of/);
+
+  await dragElement(handle, 0, 2 * ROW_HEIGHT);
+
+  await expect(handle).toHaveAttribute('aria-valuetext', /^57 of/);
+});
+
+test('the filter chips scroll to the last category', async ({ page }) => {
+  await getControl(page, 'button', 'All').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(2000, 0);
+    await expect(getControl(page, 'button', / 120$/)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});
