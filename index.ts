@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { DeviceDateTimePicker } from '@/device/DeviceDateTimePicker';
@@ -21,6 +22,7 @@ const services: Services = {
   files: deviceFiles,
   createId: randomUUID,
   locale: getDeviceLocale(),
+  hasAppHibernation: Platform.OS === 'android',
   applyTimeZoneChange: createTimeZoneHandler(),
   Menu: DeviceMenu,
   DateTimePicker: DeviceDateTimePicker,

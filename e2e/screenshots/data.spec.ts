@@ -42,6 +42,14 @@ test('restore on a new phone', async ({ page }) => {
   await captureScreen(page, 'data/restore-preview-new-phone');
 });
 
+test('restore while the file is pending', async ({ page }) => {
+  await openRestore(page);
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a file');
+  await fileChooser;
+  await captureScreen(page, 'data/restore-progress');
+});
+
 test('restore over existing data', async ({ page }) => {
   await openRestore(page, { fixture: 'sample', storage: 'failing' });
   await chooseFile(page, createFile(FORMAT_1_TEXT));

@@ -14,6 +14,12 @@ test('settings', async ({ page }) => {
   await captureScreen(page, 'settings/footer');
 });
 
+test('settings with the Android hibernation row', async ({ page }) => {
+  await openPreview(page, { fixture: 'sample', hibernation: 'on' });
+  await pressButton(page, 'Settings');
+  await captureScreen(page, 'settings/hibernation');
+});
+
 test('permission not requested', async ({ page }) => {
   await openPreview(page);
   await pressButton(page, 'Settings');

@@ -40,7 +40,7 @@ function restoreText() {
 async function isLayoutStable(intervalMs) {
   const serializeLayout = () =>
     JSON.stringify(
-      Array.from(document.querySelectorAll('#root div'), (element) =>
+      Array.from(document.querySelectorAll('#root div:not([role=progressbar] *)'), (element) =>
         element.getBoundingClientRect(),
       ),
     );

@@ -47,6 +47,8 @@ export interface Services {
   files: FileService;
   createId: () => string;
   locale: Locale;
+  /** Whether the system stops the notifications of an app that is unused for months. */
+  hasAppHibernation: boolean;
   /** Restarts the JavaScript runtime if the device's time zone has changed since launch. */
   applyTimeZoneChange: () => void;
   Menu: ComponentType<MenuProps>;

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { loadData } from '@/storage/loadData';
@@ -14,6 +15,7 @@ export function createAppServices(data) {
   return {
     ...createFakeServices(data),
     locale,
+    hasAppHibernation: Platform.OS === 'android',
     applyTimeZoneChange: jest.fn(),
     Menu: FakeMenu,
     DateTimePicker: FakeDateTimePicker,

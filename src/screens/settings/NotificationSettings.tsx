@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import { FieldRow } from '@/components/form/FieldRow';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { TimeRow } from '@/components/form/TimeRow';
@@ -8,12 +6,14 @@ import type { Settings } from '@/domain/schemas/settings';
 import { useActions, useData } from '@/hooks/useAppStore';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useServices } from '@/services/ServicesContext';
 
 import { PermissionRow } from './PermissionRow';
 import { useSystemSettings } from './useSystemSettings';
 
 export function NotificationSettings() {
   const { t } = useTranslation();
+  const { hasAppHibernation } = useServices();
   const { updateSettings } = useActions();
   const runSaveAction = useSaveAction({ isRepeatable: true });
   const openSystemSettings = useSystemSettings();
@@ -37,7 +37,7 @@ export function NotificationSettings() {
         isOn={settings.overdueFollowUpEnabled}
         onChange={(overdueFollowUpEnabled) => saveSettings({ overdueFollowUpEnabled })}
       />
-      {Platform.OS === 'android' && (
+      {hasAppHibernation && (
         <FieldRow
           icon="sleep"
           label={t('settings.hibernation.label')}
