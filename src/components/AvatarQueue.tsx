@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonNames } from '@/hooks/usePersonName';
 import { useTransitionStyle } from '@/hooks/useTransitionStyle';
 import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles, useColors } from '@/theme/ThemeContext';
@@ -23,7 +23,7 @@ export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
   const colors = useColors();
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const getPersonName = usePersonName();
+  const names = usePersonNames(personIds);
   const visibleIds = personIds.slice(0, MAX_AVATAR_COUNT);
   const hiddenCount = personIds.length - visibleIds.length;
   const isOverlapping = visibleIds.length > (width < MIN_WIDE_WINDOW_WIDTH ? 2 : 3);
@@ -31,11 +31,7 @@ export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
   const transitionStyle = useTransitionStyle('transform', duration.standard);
 
   return (
-    <View
-      accessible
-      aria-label={t('common.queue', { names: personIds.map(getPersonName).join(', ') })}
-      style={styles.row}
-    >
+    <View accessible aria-label={t('common.queue', { names: names.join(', ') })} style={styles.row}>
       <Text variant="metadata" color="textSecondary" style={styles.prefix}>
         {t('common.queuePrefix')}
       </Text>

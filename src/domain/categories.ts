@@ -41,10 +41,10 @@ export function updateCategory(data: AppData, categoryId: string, input: Categor
 
 export function reorderCategories(data: AppData, orderedIds: readonly string[]): Changes {
   return {
-    categories: data.categories.map((category) => ({
-      ...category,
-      sortOrder: orderedIds.indexOf(category.id),
-    })),
+    categories: data.categories.map((category) => {
+      const sortOrder = orderedIds.indexOf(category.id);
+      return sortOrder === category.sortOrder ? category : { ...category, sortOrder };
+    }),
   };
 }
 

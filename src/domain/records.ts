@@ -9,6 +9,22 @@ export function findRecord<T extends Identified>(
   return records.find((record) => record.id === id);
 }
 
+const indexesByCollection = new WeakMap<readonly Identified[], Map<unknown, number>>();
+
+/** Like findRecord, for repeated lookups in one immutable collection. */
+export function findIndexedRecord<T extends Identified>(
+  records: readonly T[],
+  id: string | null | undefined,
+): T | undefined {
+  let indexesById = indexesByCollection.get(records);
+  if (!indexesById) {
+    indexesById = new Map(records.map((record, index) => [record.id, index]));
+    indexesByCollection.set(records, indexesById);
+  }
+  const index = indexesById.get(id);
+  return index === undefined ? undefined : records[index];
+}
+
 export function getRecord<T extends Identified>(records: readonly T[], id: string): T {
   const record = findRecord(records, id);
   if (!record) throw new Error(`Record not found: id=${id}`);

@@ -1,19 +1,21 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { AppData, CollectionName } from '@/domain/appData';
-import { findRecord } from '@/domain/records';
+import { findIndexedRecord } from '@/domain/records';
 
-import { useData } from './useAppStore';
+import { useAppState } from './useAppStore';
 
 type RecordOf<Name extends CollectionName> = AppData[Name][number];
 
+/** Subscribes to one record, so a change to another one causes no render. */
 export function useRecord<Name extends CollectionName>(
   collectionName: Name,
   id: string | null | undefined,
 ): RecordOf<Name> | undefined {
-  const records = useData(collectionName);
-  return useMemo(() => (id ? findRecord<RecordOf<Name>>(records, id) : undefined), [records, id]);
+  return useAppState((state) =>
+    id ? findIndexedRecord<RecordOf<Name>>(state.data[collectionName], id) : undefined,
+  );
 }
 
 /**

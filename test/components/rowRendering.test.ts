@@ -83,3 +83,22 @@ it('renders only the completed must', async () => {
 
   expect(await getIdsRenderedByPress('Mark done')).toEqual(['piranesi']);
 });
+
+it('renders no row after a person is added', async () => {
+  await pressButton('Settings');
+  await pressButton(/^People/);
+  await pressButton('Add person');
+  await enterText('Name', 'D');
+
+  expect(await getIdsRenderedByPress('Save')).toEqual([]);
+});
+
+it('renders no row that omits a renamed person', async () => {
+  await pressButton('Settings');
+  await pressButton(/^People/);
+  await pressButton(/^C\b/);
+  await pressButton('Edit C');
+  await enterText('Name', 'Cleo');
+
+  expect(await getIdsRenderedByPress('Save')).toEqual([]);
+});

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonNameLookup } from '@/hooks/usePersonName';
 import { useTranslation } from '@/hooks/useTranslation';
 import { iconSize, spacing } from '@/theme/tokens';
 
@@ -11,6 +11,7 @@ import { IconButton } from '../IconButton';
 import { FieldError } from './FieldError';
 import { type FormField, getFieldIssue } from './formField';
 import { usePersonPicker } from './usePersonPicker';
+import { DragHandle } from '../list/DragHandle';
 import { ListRow } from '../list/ListRow';
 import { ReorderableList } from '../list/ReorderableList';
 
@@ -23,7 +24,7 @@ interface Props {
 /** The ordered member list of a shout group or rotation. */
 export function MembersField({ field, hint }: Props) {
   const { t } = useTranslation();
-  const getPersonName = usePersonName();
+  const getPersonName = usePersonNameLookup();
   const memberIds = field.state.value;
   const issue = getFieldIssue(field);
   const subtitle = memberIds.length > 1 ? hint : t('form.members.empty');
@@ -42,10 +43,10 @@ export function MembersField({ field, hint }: Props) {
           field.handleChange(orderedIds);
           return true;
         }}
-        renderRow={({ id: memberId, name }, dragHandle) => (
+        renderItem={({ item: { id: memberId, name } }) => (
           <ListRow
             title={name}
-            dragHandle={dragHandle}
+            dragHandle={<DragHandle id={memberId} name={name} />}
             leading={<Avatar personId={memberId} />}
             control={
               <IconButton

@@ -20,7 +20,7 @@ interface Props {
 /** An editor row that opens the person picker. */
 export function PersonField({ field, label, mode }: Props) {
   const { t } = useTranslation();
-  const getPersonName = usePersonName();
+  const name = usePersonName(field.state.value);
   const personId = field.state.value;
   const openPicker = usePersonPicker({
     mode,
@@ -34,14 +34,14 @@ export function PersonField({ field, label, mode }: Props) {
         icon="account-outline"
         label={label}
         placeholder={mode === 'required' ? t('form.choose') : undefined}
-        value={personId === null ? null : getPersonName(personId)}
+        value={personId === null ? null : name}
         onPress={openPicker}
         trailing={
           personId === null ? undefined : (
             <View style={styles.person}>
               <Avatar personId={personId} size={28} />
               <Text weight="bold" style={styles.name}>
-                {getPersonName(personId)}
+                {name}
               </Text>
             </View>
           )

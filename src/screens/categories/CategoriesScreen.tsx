@@ -4,13 +4,10 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/EmptyState';
 import { PageHeading } from '@/components/Heading';
-import { IconTile } from '@/components/IconTile';
 import { contentStyles } from '@/components/layout/contentStyles';
 import { PageScreen } from '@/components/layout/PageScreen';
 import { ScrollViewRefContext } from '@/components/layout/ScrollViewRefContext';
-import { ListRow } from '@/components/list/ListRow';
 import { ReorderableList } from '@/components/list/ReorderableList';
-import { Text } from '@/components/Text';
 import { sortCategories } from '@/domain/categories';
 import { groupRecords } from '@/domain/records';
 import { useActions, useData } from '@/hooks/useAppStore';
@@ -18,7 +15,7 @@ import { useSaveAction } from '@/hooks/useSaveAction';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { getCategoryAppearance } from './categoryAppearance';
+import { CategoryRow } from './CategoryRow';
 
 export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
   const { t } = useTranslation();
@@ -58,24 +55,12 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
           <ReorderableList
             items={sortedCategories}
             onReorder={(orderedIds) => runSaveAction(() => reorderCategories(orderedIds))}
-            renderRow={(category, dragHandle) => {
-              const count = remindersByCategoryId.get(category.id)?.length ?? 0;
-              return (
-                <ListRow
-                  title={category.name}
-                  aria-label={t('categories.row', { name: category.name, count })}
-                  dragHandle={dragHandle}
-                  leading={<IconTile {...getCategoryAppearance(category)} />}
-                  trailing={
-                    <Text variant="metadata" color="textSecondary">
-                      {count}
-                    </Text>
-                  }
-                  hasChevron
-                  onPress={() => navigation.navigate('CategoryEdit', { categoryId: category.id })}
-                />
-              );
-            }}
+            renderItem={({ item }) => (
+              <CategoryRow
+                category={item}
+                reminderCount={remindersByCategoryId.get(item.id)?.length ?? 0}
+              />
+            )}
           />
         </ScrollViewRefContext>
       </Animated.ScrollView>

@@ -46,9 +46,8 @@ export function IouHeading({ iou, repaidAmount }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
-  const getPersonName = usePersonName();
+  const name = usePersonName(personId);
   const person = useRecord('people', personId);
-  const name = getPersonName(personId);
 
   return (
     <View style={styles.container}>

@@ -51,10 +51,9 @@ interface Props {
 export const IouRow = memo(function IouRow({ iou, repaidAmount }: Props) {
   const navigation = useNavigation();
   const today = useToday();
-  const getPersonName = usePersonName();
+  const personName = usePersonName(iou.personId);
   const { label, icon, onPress: changeStatus } = useStatusAction(iou);
   const confirmDeletion = useIouDeletion(iou);
-  const personName = getPersonName(iou.personId);
   const color = isIouOverdue(iou, today) ? 'danger' : 'text';
   const isItem = iou.kind === 'item';
 

@@ -7,10 +7,10 @@ import { useTranslation } from '@/hooks/useTranslation';
 export function useIouDescription(iou: Iou): string {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const getPersonName = usePersonName();
+  const name = usePersonName(iou.personId);
 
   return t(`ious.description.${iou.direction}`, {
     subject: iou.kind === 'money' ? formatMoney(iou) : iou.item,
-    name: getPersonName(iou.personId),
+    name,
   });
 }

@@ -22,13 +22,12 @@ export function useRepaymentForm(context: RepaymentContext) {
   const { languageTag } = useServices().locale;
   const { addRepayment, updateRepayment } = useActions();
   const { formatAmountInput, formatMoney } = useFormatters();
-  const getPersonName = usePersonName();
+  const name = usePersonName(iou.personId);
   const today = useToday();
   const maximum = calculateMaximumRepayment(context);
 
   const getFeedback = ({ amount }: RepaymentInput): SaveFeedback => {
     if (amount === maximum.amount) {
-      const name = getPersonName(iou.personId);
       return { undoMessage: t('ious.settledWith', { name }), hasHaptic: true };
     }
     if (editedRepayment) return { undoMessage: t('ious.repayment.updated') };

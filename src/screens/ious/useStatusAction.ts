@@ -23,14 +23,14 @@ export function useStatusAction(iou: Iou): StatusAction {
   const actions = useActions();
   // Both actions share one double-tap guard, so a double tap on Settle does not reopen the IOU.
   const runSaveAction = useSaveAction();
-  const getPersonName = usePersonName();
+  const name = usePersonName(iou.personId);
   const person = useRecord('people', iou.personId);
   // The row can be recycled for another IOU while the picker is open.
   const pickerIouIdRef = useRef(iou.id);
 
   const settleIou = () =>
     runSaveAction(() => actions.settleIous([iou.id]), {
-      undoMessage: t('ious.settledWith', { name: getPersonName(iou.personId) }),
+      undoMessage: t('ious.settledWith', { name }),
       hasHaptic: true,
     });
 

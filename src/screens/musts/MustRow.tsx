@@ -16,11 +16,10 @@ export const MustRow = memo(function MustRow({ must }: { must: Must }) {
   const { id: mustId, title, type, recommenderId, rating } = must;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getPersonName = usePersonName();
+  const recommenderName = usePersonName(recommenderId);
   const { toggleStatus, confirmMustDeletion } = useMustHandlers();
   const isDone = must.status === 'done';
-  const recommenderText =
-    recommenderId !== null && t('musts.from', { name: getPersonName(recommenderId) });
+  const recommenderText = recommenderId !== null && t('musts.from', { name: recommenderName });
   const description = joinDetails([t(`musts.types.${type}`), recommenderText]);
 
   return (

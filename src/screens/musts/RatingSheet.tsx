@@ -14,7 +14,7 @@ import { RatingField } from './RatingField';
 function RatingForm({ must }: { must: Must }) {
   const { t } = useTranslation();
   const { completeMust, rateMust } = useActions();
-  const getPersonName = usePersonName();
+  const recommenderName = usePersonName(must.recommenderId);
   const { title, recommenderId } = must;
   const isDone = must.status === 'done';
 
@@ -32,7 +32,7 @@ function RatingForm({ must }: { must: Must }) {
       subtitle={
         recommenderId === null
           ? title
-          : t('musts.rating.subtitle', { title, name: getPersonName(recommenderId) })
+          : t('musts.rating.subtitle', { title, name: recommenderName })
       }
       submitLabel={t(isDone ? 'musts.rating.save' : 'common.markDone')}
       submitIcon={isDone ? undefined : 'check'}

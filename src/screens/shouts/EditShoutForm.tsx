@@ -18,7 +18,7 @@ export function EditShoutForm({ group, shout }: { group: ShoutGroup; shout: Shou
   const { updateShout, deleteShout } = useActions();
   const { locale } = useServices();
   const { formatAmountInput, formatDatePhrase } = useFormatters();
-  const getPersonName = usePersonName();
+  const payerName = usePersonName(shout.payerId);
   const confirmDeletion = useDeleteConfirmation();
   const defaultCurrency = useDefaultCurrency();
   const today = useToday();
@@ -41,7 +41,7 @@ export function EditShoutForm({ group, shout }: { group: ShoutGroup; shout: Shou
     confirmDeletion({
       title: t('shouts.sheet.deleteTitle'),
       message: t('shouts.sheet.deleteMessage', {
-        name: getPersonName(shout.payerId),
+        name: payerName,
         when: formatDatePhrase(shout.date),
       }),
       undoMessage: t('shouts.sheet.deleted'),

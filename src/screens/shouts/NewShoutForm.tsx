@@ -1,5 +1,4 @@
 import { FormSheet } from '@/components/layout/FormSheet';
-import { OWNER_ID } from '@/domain/schemas/person';
 import type { Shout, ShoutGroup } from '@/domain/schemas/shout';
 import {
   createShoutInputSchema,
@@ -9,9 +8,10 @@ import {
 } from '@/domain/shouts';
 import { useActions, useToday } from '@/hooks/useAppStore';
 import { useDefaultCurrency } from '@/hooks/useDefaultCurrency';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonNameLookup } from '@/hooks/usePersonName';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getPersonContext } from '@/i18n/personContext';
 import { useServices } from '@/services/ServicesContext';
 
 import { ShoutFields } from './ShoutFields';
@@ -25,7 +25,7 @@ export function NewShoutForm({ group, history }: Props) {
   const { t } = useTranslation();
   const { addShout } = useActions();
   const { locale } = useServices();
-  const getPersonName = usePersonName();
+  const getPersonName = usePersonNameLookup();
   const currency = useDefaultCurrency();
   const today = useToday();
   const queue = getShoutQueue(group.memberIds, history);
@@ -34,7 +34,7 @@ export function NewShoutForm({ group, history }: Props) {
     const nextPayerId = getNextPayerId(getShoutQueue(group.memberIds, [...history, input]));
     return t('shouts.sheet.saved', {
       name: getPersonName(nextPayerId),
-      context: nextPayerId === OWNER_ID ? 'owner' : undefined,
+      context: getPersonContext(nextPayerId),
     });
   };
 

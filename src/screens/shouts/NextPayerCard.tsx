@@ -23,9 +23,9 @@ interface Props {
 export function NextPayerCard({ kind, payerId, reason }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const getPersonName = usePersonName();
+  const name = usePersonName(payerId);
   const today = useToday();
-  const title = t('shouts.next', { name: getPersonName(payerId) });
+  const title = t('shouts.next', { name });
   // A long name takes width from the avatar.
   const avatarSize = getHeroVariant(title) === 'hero' ? 52 : 32;
 

@@ -9,7 +9,7 @@ import { TilesField } from '@/components/form/TilesField';
 import { ChoiceRow } from '@/components/list/ChoiceRow';
 import { PageButtons } from '@/components/list/PageButtons';
 import { usePagination } from '@/components/list/usePagination';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonNameLookup } from '@/hooks/usePersonName';
 import { useTranslation } from '@/hooks/useTranslation';
 import { spacing } from '@/theme/tokens';
 
@@ -29,7 +29,7 @@ interface Props {
 
 export function PayerField({ field, payerIds }: Props) {
   const { t } = useTranslation();
-  const getPersonName = usePersonName();
+  const getPersonName = usePersonNameLookup();
   const [isExpanded, setIsExpanded] = useState(false);
   const label = t('shouts.sheet.payer');
   const { columnCount, collapsedCount } = getLayout(payerIds.map(getPersonName));

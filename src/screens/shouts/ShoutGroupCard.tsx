@@ -33,10 +33,11 @@ export const ShoutGroupCard = memo(function ShoutGroupCard({
   const { id: groupId, name, kind } = group;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getPersonName = usePersonName();
+  const latestPayerName = usePersonName(latestShout?.payerId);
   const { formatDatePhrase } = useFormatters();
   const nextPayerId = getNextPayerId(queue);
-  const nextPayerText = t('shouts.next', { name: getPersonName(nextPayerId) });
+  const nextPayerName = usePersonName(nextPayerId);
+  const nextPayerText = t('shouts.next', { name: nextPayerName });
 
   return (
     <QueueCard
@@ -61,7 +62,7 @@ export const ShoutGroupCard = memo(function ShoutGroupCard({
         <Text variant="metadata" color="textSecondary">
           {latestShout
             ? t('shouts.latestShout', {
-                name: getPersonName(latestShout.payerId),
+                name: latestPayerName,
                 when: formatDatePhrase(latestShout.date),
               })
             : t('shouts.noShouts')}

@@ -19,12 +19,12 @@ export const ShoutRow = memo(function ShoutRow({ shout, isLast }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatRelativeDate } = useFormatters();
-  const getPersonName = usePersonName();
+  const payerName = usePersonName(payerId);
   const money = getShoutMoney(shout);
 
   return (
     <HistoryRow
-      title={joinDetails([getPersonName(payerId), money && formatMoney(money)])}
+      title={joinDetails([payerName, money && formatMoney(money)])}
       trailingText={formatRelativeDate(date)}
       note={note}
       isLast={isLast}

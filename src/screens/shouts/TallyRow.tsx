@@ -28,8 +28,7 @@ export const TallyRow = memo(function TallyRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatRelativeDate } = useFormatters();
-  const getPersonName = usePersonName();
-  const name = getPersonName(memberId);
+  const name = usePersonName(memberId);
   const details = joinDetails([
     latestDate ? formatRelativeDate(latestDate) : t('shouts.noShouts'),
     totalsText !== '' && t('shouts.detail.total', { money: totalsText }),

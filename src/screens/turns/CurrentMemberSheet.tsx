@@ -6,19 +6,17 @@ import { getCurrentMemberId } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
 import { useActions } from '@/hooks/useAppStore';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonNameLookup } from '@/hooks/usePersonName';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { useSheetRecord } from '@/hooks/useSheetRecord';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getPersonContext } from '@/i18n/personContext';
 import type { ScreenProps } from '@/navigation/routes';
-
-import { useTurnText } from './useTurnText';
 
 function CurrentMemberPicker({ rotation }: { rotation: Rotation }) {
   const { t } = useTranslation();
   const { setCurrentMember } = useActions();
-  const { formatCurrentMember } = useTurnText();
-  const getPersonName = usePersonName();
+  const getPersonName = usePersonNameLookup();
   const runSaveAction = useSaveAction();
   const closeScreen = useCloseScreen();
   const currentId = getCurrentMemberId(rotation);
@@ -26,7 +24,10 @@ function CurrentMemberPicker({ rotation }: { rotation: Rotation }) {
 
   const pickMember = (personId: string) => {
     const isSaved = runSaveAction(() => setCurrentMember(rotation.id, personId), {
-      undoMessage: formatCurrentMember(personId),
+      undoMessage: t('turns.isUp', {
+        name: getPersonName(personId),
+        context: getPersonContext(personId),
+      }),
       hasHaptic: true,
     });
     if (isSaved) closeScreen();

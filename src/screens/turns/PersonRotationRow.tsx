@@ -6,10 +6,10 @@ import { ListRow } from '@/components/list/ListRow';
 import { SECTION_ICONS } from '@/components/sectionIcons';
 import { getCurrentMemberId, getPrecedingMemberId } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
+import { usePersonName } from '@/hooks/usePersonName';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getPersonContext } from '@/i18n/personContext';
 import { getPaletteForId } from '@/theme/paletteForId';
-
-import { useTurnText } from './useTurnText';
 
 interface Props {
   rotation: Rotation;
@@ -20,7 +20,8 @@ interface Props {
 export const PersonRotationRow = memo(function PersonRotationRow({ rotation, personId }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPrecedingMember } = useTurnText();
+  const precedingId = getPrecedingMemberId(rotation, personId);
+  const precedingName = usePersonName(precedingId);
 
   return (
     <ListRow
@@ -28,7 +29,7 @@ export const PersonRotationRow = memo(function PersonRotationRow({ rotation, per
       subtitle={
         personId === getCurrentMemberId(rotation)
           ? t('turns.upNow')
-          : formatPrecedingMember(getPrecedingMemberId(rotation, personId))
+          : t('turns.upAfter', { name: precedingName, context: getPersonContext(precedingId) })
       }
       leading={<IconTile icon={SECTION_ICONS.turns} palette={getPaletteForId(rotation.id)} />}
       hasChevron

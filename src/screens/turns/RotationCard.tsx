@@ -6,15 +6,16 @@ import { Avatar } from '@/components/Avatar';
 import { getHeroVariant } from '@/components/Heading';
 import { QueueCard } from '@/components/list/QueueCard';
 import { Text } from '@/components/Text';
+import { toLocalDate } from '@/domain/dates';
 import { getCurrentMemberId, getWaitingMemberIds } from '@/domain/rotations';
 import { OWNER_ID } from '@/domain/schemas/person';
 import type { Rotation, TurnEvent } from '@/domain/schemas/rotation';
 import type { AdvanceAction } from '@/domain/turnEvents';
+import { useFormatters } from '@/hooks/useFormatters';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getPersonContext } from '@/i18n/personContext';
 import { getPaletteForId } from '@/theme/paletteForId';
-
-import { useTurnText } from './useTurnText';
 
 interface Props {
   rotation: Rotation;
@@ -30,10 +31,11 @@ export const RotationCard = memo(function RotationCard({
   const { id: rotationId, name, memberIds } = rotation;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getPersonName = usePersonName();
-  const { formatLatestEvent } = useTurnText();
+  const latestName = usePersonName(latestEvent?.personId);
+  const { formatDatePhrase } = useFormatters();
   const currentId = getCurrentMemberId(rotation);
-  const title = t('turns.upNowWithName', { name: getPersonName(currentId) });
+  const currentName = usePersonName(currentId);
+  const title = t('turns.upNowWithName', { name: currentName });
 
   return (
     <QueueCard
@@ -56,7 +58,13 @@ export const RotationCard = memo(function RotationCard({
       <View style={styles.titles}>
         <Text variant={getHeroVariant(title)}>{title}</Text>
         <Text variant="metadata" color="textSecondary">
-          {latestEvent ? formatLatestEvent(latestEvent) : t('turns.latestEvent.none')}
+          {latestEvent
+            ? t(`turns.latestEvent.${latestEvent.action}`, {
+                name: latestName,
+                context: getPersonContext(latestEvent.personId),
+                date: formatDatePhrase(toLocalDate(latestEvent.date)),
+              })
+            : t('turns.latestEvent.none')}
         </Text>
       </View>
       <Avatar personId={currentId} size={52} />

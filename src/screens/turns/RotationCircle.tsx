@@ -4,7 +4,7 @@ import { Circle, Svg } from 'react-native-svg';
 import { Text } from '@/components/Text';
 import { getCurrentMemberId, getWaitingMemberIds } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonNameLookup } from '@/hooks/usePersonName';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useColors } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
@@ -40,7 +40,7 @@ export function RotationCircle({ rotation, eventCount }: Props) {
   const { memberIds, currentIndex } = rotation;
   const { t } = useTranslation();
   const colors = useColors();
-  const getPersonName = usePersonName();
+  const getPersonName = usePersonNameLookup();
   const unwrappedIndex = useUnwrappedIndex(rotation, eventCount);
   const name = getPersonName(getCurrentMemberId(rotation));
   const waitingNames = getWaitingMemberIds(rotation).map(getPersonName).join(', ');

@@ -4,7 +4,7 @@ import { EditorScreen } from '@/components/layout/EditorScreen';
 import { getCurrentMemberId, rotationInputSchema, updateRotationMembers } from '@/domain/rotations';
 import { useActions } from '@/hooks/useAppStore';
 import { useEditorForm } from '@/hooks/useEditorForm';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonNameLookup } from '@/hooks/usePersonName';
 import { useRecord } from '@/hooks/useRecord';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/navigation/routes';
@@ -12,7 +12,7 @@ import type { ScreenProps } from '@/navigation/routes';
 export function RotationEditScreen({ route }: ScreenProps<'RotationEdit'>) {
   const { t } = useTranslation();
   const { addRotation, updateRotation } = useActions();
-  const getPersonName = usePersonName();
+  const getPersonName = usePersonNameLookup();
   const rotation = useRecord('rotations', route.params.rotationId);
 
   const { form, submitForm } = useEditorForm({

@@ -7,13 +7,13 @@ import { PageHeading, SectionHeading } from '@/components/Heading';
 import { HeroCard } from '@/components/HeroCard';
 import { getCurrentMemberId, getNextMemberId } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
-import { usePersonName } from '@/hooks/usePersonName';
+import { usePersonNameLookup } from '@/hooks/usePersonName';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getPersonContext } from '@/i18n/personContext';
 import { getPaletteForId } from '@/theme/paletteForId';
 import { spacing } from '@/theme/tokens';
 
 import { canRenderCircle, RotationCircle } from './RotationCircle';
-import { useTurnText } from './useTurnText';
 
 interface Props {
   rotation: Rotation;
@@ -25,8 +25,8 @@ export function RotationOverview({ rotation, eventCount }: Props) {
   const { id: rotationId, name, memberIds } = rotation;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getPersonName = usePersonName();
-  const { formatNextMember } = useTurnText();
+  const getPersonName = usePersonNameLookup();
+  const nextId = getNextMemberId(rotation);
   const currentId = getCurrentMemberId(rotation);
   const hasCircle = canRenderCircle(rotation);
 
@@ -41,7 +41,10 @@ export function RotationOverview({ rotation, eventCount }: Props) {
           tone={getPaletteForId(rotationId)}
           leading={<Avatar personId={currentId} size={52} />}
           title={t('turns.upNowWithName', { name: getPersonName(currentId) })}
-          subtitle={formatNextMember(getNextMemberId(rotation))}
+          subtitle={t('turns.detail.nextMember', {
+            name: getPersonName(nextId),
+            context: getPersonContext(nextId),
+          })}
         />
       )}
       <Button

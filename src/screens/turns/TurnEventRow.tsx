@@ -6,9 +6,9 @@ import type { TurnEvent } from '@/domain/schemas/rotation';
 import { useActions } from '@/hooks/useAppStore';
 import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useFormatters } from '@/hooks/useFormatters';
+import { usePersonName } from '@/hooks/usePersonName';
 import { useTranslation } from '@/hooks/useTranslation';
-
-import { useTurnText } from './useTurnText';
+import { getPersonContext } from '@/i18n/personContext';
 
 interface Props {
   event: TurnEvent;
@@ -21,7 +21,11 @@ export const TurnEventRow = memo(function TurnEventRow({ event, isLast }: Props)
   const { deleteTurnEvent } = useActions();
   const { formatDate, formatRelativeDate } = useFormatters();
   const confirmDeletion = useDeleteConfirmation();
-  const title = useTurnText().formatEvent(event.action, event.personId);
+  const name = usePersonName(event.personId);
+  const title = t(`turns.event.${event.action}`, {
+    name,
+    context: getPersonContext(event.personId),
+  });
   const date = toLocalDate(event.date);
 
   return (

@@ -14,11 +14,11 @@ interface Props {
 
 export const WaitingMemberRow = memo(function WaitingMemberRow({ personId, turnCount }: Props) {
   const { t } = useTranslation();
-  const getPersonName = usePersonName();
+  const name = usePersonName(personId);
 
   return (
     <ListRow
-      title={getPersonName(personId)}
+      title={name}
       leading={<Avatar personId={personId} />}
       trailing={
         <Text variant="metadata" color="textSecondary">
