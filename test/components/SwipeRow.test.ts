@@ -1,6 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { useSwipeGesture } from '@/components/list/useSwipeGesture';
 
 import { advanceTime, pressButton } from '../support/interactions';
 import { createReminder } from '../support/records';
@@ -8,7 +10,7 @@ import { renderApp } from '../support/renderApp';
 
 async function swipeRow({ translationX, velocityX = 0, state = State.END }) {
   act(() =>
-    fireGestureHandler(getByGestureTestId('swipe:gutters'), [
+    fireGestureHandler(getByGestureTestId('swipe'), [
       { state: State.BEGAN },
       { state: State.ACTIVE },
       { state: State.ACTIVE, translationX },
@@ -51,4 +53,20 @@ it('accepts a press without a touch after the row has closed', async () => {
   await pressButton(/^Clean gutters/);
 
   expect(screen.getByRole('heading', { name: 'History' })).toBeOnTheScreen();
+});
+
+it('does not commit a swipe whose row was recycled for another record', async () => {
+  const callbacks = { onStart: jest.fn(), onClose: jest.fn(), onCommit: jest.fn() };
+  const { result, rerender } = renderHook(
+    (recordId) => useSwipeGesture({ recordId, ...callbacks }),
+    { initialProps: 'first' },
+  );
+  result.current.gesture.handlers.onStart({});
+  await advanceTime();
+
+  rerender('second');
+  result.current.gesture.handlers.onEnd({ translationX: 200, velocityX: 0 }, true);
+  await advanceTime();
+
+  expect(callbacks.onCommit).not.toHaveBeenCalled();
 });

@@ -39,8 +39,8 @@ export function SwipeRow({
     isSwipingRef.current = isSwiping;
   };
 
-  const { gesture, animatedStyle, isOpen } = useSwipeGesture({
-    testId: `swipe:${recordId}`,
+  const { gesture, animatedStyle, arePanelsVisible } = useSwipeGesture({
+    recordId,
     onStart: () => setIsSwiping(true),
     onClose: () => setIsSwiping(false),
     onCommit: (direction) => {
@@ -83,7 +83,7 @@ export function SwipeRow({
             ]}
             onAccessibilityAction={handleAccessibilityAction}
           />
-          {isOpen && (
+          {arePanelsVisible && (
             <>
               <SwipePanel
                 side="left"

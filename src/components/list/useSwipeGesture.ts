@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,30 +13,37 @@ const PROJECTION_SECONDS = 0.05;
 const CLOSE_ANIMATION = { duration: duration.standard };
 
 interface Options {
-  testId: string;
+  recordId: string;
   onStart: () => void;
   onClose: () => void;
   onCommit: (direction: 'left' | 'right') => void;
 }
 
 /** A horizontal drag that moves a view on the UI thread, and moves it back on release. */
-export function useSwipeGesture({ testId, onStart, onClose, onCommit }: Options) {
+export function useSwipeGesture({ recordId, onStart, onClose, onCommit }: Options) {
   const offset = useSharedValue(0);
-  const [isOpen, setIsOpen] = useState(false);
-  const handleCommit = useStableCallback(onCommit);
+  const [arePanelsVisible, setArePanelsVisible] = useState(false);
+  const swipedIdRef = useRef(recordId);
+
+  // FlashList can reuse the row for another record during a swipe.
+  const handleCommit = useStableCallback((direction: 'left' | 'right') => {
+    if (swipedIdRef.current === recordId) onCommit(direction);
+  });
+
   const handleStart = useStableCallback(() => {
-    setIsOpen(true);
+    swipedIdRef.current = recordId;
+    setArePanelsVisible(true);
     onStart();
   });
   const handleClose = useStableCallback(() => {
-    setIsOpen(false);
+    setArePanelsVisible(false);
     onClose();
   });
 
   const gesture = useMemo(
     () =>
       Gesture.Pan()
-        .withTestId(testId)
+        .withTestId('swipe')
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onStart(() => scheduleOnRN(handleStart))
         .onUpdate(({ translationX }) => offset.set(translationX))
@@ -52,10 +59,10 @@ export function useSwipeGesture({ testId, onStart, onClose, onCommit }: Options)
             }),
           );
         }),
-    [handleClose, handleCommit, handleStart, offset, testId],
+    [handleClose, handleCommit, handleStart, offset],
   );
 
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  return { gesture, animatedStyle, isOpen };
+  return { gesture, animatedStyle, arePanelsVisible };
 }
