@@ -2,6 +2,7 @@ import type { AppData } from './appData';
 import { normalizeInstant } from './dates';
 import { matchesMustFilter, type MustFilter } from './mustFilter';
 import { sortByPerson, sortPeople } from './people';
+import { findIndexedRecord } from './records';
 import type { Must } from './schemas/must';
 import type { SortOrders } from './schemas/settings';
 import { type Comparator, sortByText, sortNewestFirst } from './sorting';
@@ -20,9 +21,10 @@ export function listMusts(
     case 'title':
       return sortByTitle();
     case 'recommender': {
+      // All removed recommenders form one group, before the musts without a recommender.
       const sortedMusts = sortByPerson(
         sortByTitle(),
-        (must) => must.recommenderId,
+        (must) => findIndexedRecord(people, must.recommenderId)?.id ?? null,
         sortPeople(people, compareText),
       );
       return [

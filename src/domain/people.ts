@@ -24,17 +24,18 @@ export function sortPeople(people: readonly Person[], compareText: Comparator<st
   return sortByText(people, (person) => person.name, compareText);
 }
 
-/** Sorts by the name of each record's person, with removed people last. The sort is stable. */
+/** Groups records in the order of `sortedPeople`, then by any other id. The sort is stable. */
 export function sortByPerson<T>(
   records: readonly T[],
   getPersonId: (record: T) => string | null,
   sortedPeople: readonly Person[],
 ): T[] {
-  const peopleById = new Map<string | null, Person>(
-    sortedPeople.map((person) => [person.id, person]),
-  );
-  const recordsByPerson = groupRecords(records, (record) => peopleById.get(getPersonId(record)));
-  return [...sortedPeople, undefined].flatMap((person) => recordsByPerson.get(person) ?? []);
+  const recordsByPersonId = groupRecords(records, getPersonId);
+  const personIds = new Set([
+    ...sortedPeople.map((person) => person.id),
+    ...recordsByPersonId.keys(),
+  ]);
+  return [...personIds].flatMap((personId) => recordsByPersonId.get(personId) ?? []);
 }
 
 export function isRemovedPerson(people: readonly Person[], personId: string): boolean {

@@ -26,9 +26,9 @@ function sortReminders(
     case 'dueDate':
       return sortByKey(reminders, (reminder) => reminder.nextDue, compareTitles);
     case 'lastDone':
-      // Reversing gives the latest date first, with titles in ascending order.
+      // The reversals put the latest date first, and keep titles and full ties in order.
       return sortByKey(
-        reminders,
+        [...reminders].reverse(),
         (reminder) => reminder.lastDoneAt ?? '',
         (first, second) => compareTitles(second, first),
       ).reverse();

@@ -58,3 +58,14 @@ it('sorts by last done, latest first and never done last', () => {
     ]),
   ).toEqual(['C', 'B', 'A']);
 });
+
+it.each(['title', 'dueDate', 'lastDone'])(
+  'keeps the recorded order of a full tie by %s',
+  (sortOrder) => {
+    const reminders = [createReminder({ id: 'first' }), createReminder({ id: 'second' })];
+
+    const [group] = groupReminders({ reminders, categories: [] }, sortOrder, compareText);
+
+    expect(group.reminders).toEqual(reminders);
+  },
+);
