@@ -12,7 +12,8 @@ test('a drag on a later page moves the category by its index in the whole list',
 }) => {
   await pressButton(page, 'Settings');
   await pressButton(page, /^Categories/);
-  await pressButton(page, /^Show 41–90/);
+  await pressButton(page, 'Next page');
+  await expect(getControl(page, 'button', 'Previous page')).toBeInViewport();
   const handle = getControl(page, 'button', /^Reorder .* 50$/);
   await expect(handle).toHaveAttribute('aria-valuetext', /^54 of/);
 
@@ -28,4 +29,22 @@ test('the filter chips scroll to the last category', async ({ page }) => {
     await page.mouse.wheel(2000, 0);
     await expect(getControl(page, 'button', / 120$/)).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
+});
+
+test('the next page opens at its first row', async ({ page }) => {
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Categories/);
+
+  await pressButton(page, 'Next page');
+
+  await expect(getControl(page, 'button', 'Previous page')).toBeInViewport({ ratio: 1 });
+});
+
+test('the category picker opens at the selected category', async ({ page }) => {
+  await pressButton(page, / 10$/);
+  await pressButton(page, 'Add reminder');
+
+  await pressButton(page, /^Category: /);
+
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
 });

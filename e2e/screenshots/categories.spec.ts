@@ -12,7 +12,7 @@ for (const fixture of ['sample', 'longText']) {
   test(`category screens with the ${fixture} fixture`, async ({ page }) => {
     await openPreview(page, { fixture });
     await pressButton(page, 'Add reminder');
-    await pressButton(page, 'Category: None');
+    await pressButton(page, 'Category: Uncategorised');
     await captureScreen(page, `categories/picker-${fixture}`);
     await pressButton(page, 'Manage categories');
     await captureScreen(page, `categories/list-${fixture}`);
@@ -26,7 +26,7 @@ for (const fixture of ['sample', 'longText']) {
 test('duplicate category name', async ({ page }) => {
   await openPreview(page, { fixture: 'sample' });
   await pressButton(page, 'Add reminder');
-  await pressButton(page, 'Category: None');
+  await pressButton(page, 'Category: Uncategorised');
   await pressButton(page, 'Add category');
   await enterText(page, 'Name', 'home');
   await pressButton(page, 'Save');

@@ -5,10 +5,10 @@ test.beforeEach(({ page }) => openPreview(page, { fixture: 'longLists' }));
 
 test('over 100 categories', async ({ page }) => {
   await pressButton(page, 'Add reminder');
-  await pressButton(page, 'Category: None');
+  await pressButton(page, 'Category: Uncategorised');
   await captureScreen(page, 'categories/picker-longLists');
   await pressButton(page, 'Manage categories');
-  await pressButton(page, /^Show 41–90/);
+  await pressButton(page, 'Next page');
   await getControl(page, 'heading', 'Categories').scrollIntoViewIfNeeded();
   await captureScreen(page, 'categories/list-second-page');
 });
@@ -17,7 +17,7 @@ test('over 100 payers', async ({ page }) => {
   await pressTab(page, 'Shouts');
   await pressButton(page, 'Record shout for Friday coffee');
   await pressButton(page, /^Show all/);
-  await getControl(page, 'button', /^Show 41–90/).scrollIntoViewIfNeeded();
+  await getControl(page, 'button', 'Next page').scrollIntoViewIfNeeded();
   await captureScreen(page, 'shouts/sheet-payer-pages');
 });
 
@@ -26,6 +26,6 @@ test('over 100 members', async ({ page }) => {
   await captureScreen(page, 'turns/list-longLists');
   await pressButton(page, /^Book club host/);
   await pressButton(page, 'Edit Book club host');
-  await pressButton(page, /^Show 41–90/);
+  await pressButton(page, 'Next page');
   await captureScreen(page, 'turns/edit-second-page');
 });

@@ -61,7 +61,7 @@ test('list states', async ({ page }) => {
   await pressButton(page, 'Health');
   await captureScreen(page, 'reminders/no-match');
   await pressButton(page, 'All');
-  await startDrag(getControl(page, 'button', /^Clean gutters/), 110, 0);
+  await startDrag(getControl(page, 'button', /^Clean gutters/), 106, 0);
   await captureScreen(page, 'reminders/swipe');
   await page.mouse.up();
   await pressButton(page, 'Mark done');
@@ -70,7 +70,7 @@ test('list states', async ({ page }) => {
 
 test('swipe to delete', async ({ page }) => {
   await openPreview(page, { fixture: 'sample' });
-  await startDrag(getControl(page, 'button', /^Clean gutters/), -110, 0);
+  await startDrag(getControl(page, 'button', /^Clean gutters/), -118, 0);
   await captureScreen(page, 'reminders/swipe-delete');
 });
 

@@ -50,7 +50,7 @@ test('recording a shout', async ({ page }) => {
   await enterText(page, 'Amount (optional)', '12.50');
   await pressButton(page, 'Currency: AUD');
   await captureScreen(page, 'shouts/currency-picker');
-  await enterText(page, 'Search currency or country', 'doubloon');
+  await enterText(page, 'Currency or country', 'doubloon');
   await captureScreen(page, 'shouts/currency-no-match');
   await pressButton(page, 'Save shout');
   await captureScreen(page, 'shouts/undo');

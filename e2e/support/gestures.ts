@@ -10,6 +10,8 @@ export async function startDrag(locator, offsetX, offsetY) {
   await locator.hover();
   // A reorderable list accepts a drag only after it has measured its rows.
   await page.waitForTimeout(500);
+  // Measuring or scrolling can move the element away from the pointer.
+  await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.down();
   // A drag handle cancels if the pointer moves before it activates.

@@ -59,7 +59,13 @@ export function ChipGroup({ isCentered, children }: PropsWithChildren<{ isCenter
 const styles = StyleSheet.create({
   chip: { borderRadius: radius.pill, borderWidth: 0 },
   chipWithIcon: { paddingLeft: spacing.xs },
-  label: { ...typography.chip, marginVertical: spacing.md, marginRight: spacing.lg, minHeight: 0 },
+  label: {
+    ...typography.chip,
+    marginVertical: spacing.md,
+    marginRight: spacing.lg,
+    minHeight: 0,
+    flexShrink: 1,
+  },
   labelWithoutIcon: { marginLeft: spacing.lg },
   group: {
     flexDirection: 'row',

@@ -2,10 +2,11 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/theme/ThemeContext';
-import { iconSize, radius, spacing } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 import { getToneColors, type Tone } from '@/theme/tones';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
@@ -22,7 +23,7 @@ export function Notice({ tone, icon, title, message, children }: Props) {
   return (
     <View style={[styles.container, { backgroundColor: tint }]}>
       <View accessible role={tone === 'error' ? 'alert' : undefined} style={styles.row}>
-        {icon && <Icon name={icon} size={iconSize.row} color={text} />}
+        {icon && <LineIcon name={icon} color={text} />}
         <View style={styles.text}>
           {title !== undefined && (
             <Text weight="bold" style={{ color: text }}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
+import { useFormatters } from '@/hooks/useFormatters';
 import { useColors } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 
@@ -35,6 +36,7 @@ interface Props {
 
 /** Decorative: the enclosing row or heading states the count for screen readers. */
 export function TallyMarks({ count, isNumberShown = false }: Props) {
+  const { formatNumber } = useFormatters();
   const drawnCount = count > MAX_DRAWN_COUNT ? GROUP_SIZE : count;
 
   return (
@@ -47,7 +49,7 @@ export function TallyMarks({ count, isNumberShown = false }: Props) {
       ))}
       {(isNumberShown || drawnCount < count) && (
         <Text weight="bold" style={styles.number}>
-          {count}
+          {formatNumber(count)}
         </Text>
       )}
     </View>

@@ -1,7 +1,6 @@
 import type { AppData } from './appData';
 import { createIouEntries, type IouEntry } from './iouEntries';
-import { sortByCurrency } from './iouTotals';
-import { type Money, sumAmounts } from './money';
+import { type Money, sortByCurrency, sumAmounts } from './money';
 import { groupRecords } from './records';
 import { calculateRemainder } from './repayments';
 import type { MoneyIou } from './schemas/iou';

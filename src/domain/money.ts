@@ -72,3 +72,15 @@ export function getUsedCurrencies({ shouts, ious }: Pick<AppData, 'shouts' | 'io
   }
   return sortNewestFirst([...latestDates], ([, date]) => date).map(([currency]) => currency);
 }
+
+/** Sorts `values`, which has one value per currency, by code, with `preferredCurrency` first. */
+export function sortByCurrency<T extends Money>(
+  values: readonly T[],
+  preferredCurrency: string,
+): T[] {
+  const preferredValues = values.filter((value) => value.currency === preferredCurrency);
+  const otherValues = values
+    .filter((value) => value.currency !== preferredCurrency)
+    .sort((first, second) => (first.currency < second.currency ? -1 : 1));
+  return [...preferredValues, ...otherValues];
+}

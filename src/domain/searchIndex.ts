@@ -30,7 +30,7 @@ interface SearchFields {
   notes: SearchNote[];
 }
 
-type RecordFields = SearchFields &
+type IndexedRecord = SearchFields &
   (
     | { section: 'reminders'; record: Reminder }
     | { section: 'shouts'; record: ShoutGroup }
@@ -41,7 +41,7 @@ type RecordFields = SearchFields &
   );
 
 /** `foldedText` joins all fields, so that one test rejects most entries. */
-export type SearchEntry = RecordFields & { foldedText: string };
+export type SearchEntry = IndexedRecord & { foldedText: string };
 
 function indexText(text: string): SearchText {
   return { text, foldedText: foldText(text) };
@@ -85,7 +85,7 @@ function indexNames(records: readonly { id: string; name: string }[]) {
     indexText(ids.flatMap((id) => namesById.get(id) ?? []).join(', '));
 }
 
-function indexRecords(data: AppData, formatMoney: MoneyFormatter): RecordFields[] {
+function indexRecords(data: AppData, formatMoney: MoneyFormatter): IndexedRecord[] {
   const getPersonNames = indexNames(data.people);
   const getCategoryNames = indexNames(data.categories);
   const getDate = (entry: { date: string }) => entry.date;
@@ -98,28 +98,28 @@ function indexRecords(data: AppData, formatMoney: MoneyFormatter): RecordFields[
   );
 
   return [
-    ...data.people.map((record): RecordFields => ({
+    ...data.people.map((record): IndexedRecord => ({
       section: 'people',
       record,
       title: indexText(record.name),
       names: indexText(''),
       notes: [],
     })),
-    ...data.reminders.map((record): RecordFields => ({
+    ...data.reminders.map((record): IndexedRecord => ({
       section: 'reminders',
       record,
       title: indexText(record.title),
       names: getCategoryNames([record.categoryId]),
       notes: [indexText(record.notes), ...getCompletionNotes(record.id)],
     })),
-    ...data.shoutGroups.map((record): RecordFields => ({
+    ...data.shoutGroups.map((record): IndexedRecord => ({
       section: 'shouts',
       record,
       title: indexText(record.name),
       names: getPersonNames(record.memberIds),
       notes: getShoutNotes(record.id),
     })),
-    ...data.rotations.map((record): RecordFields => ({
+    ...data.rotations.map((record): IndexedRecord => ({
       section: 'turns',
       record,
       title: indexText(record.name),
@@ -127,7 +127,7 @@ function indexRecords(data: AppData, formatMoney: MoneyFormatter): RecordFields[
       notes: [],
     })),
     ...createIouEntries(data.ious, data.repayments).map(
-      ({ iou: record, repaidAmount }): RecordFields => ({
+      ({ iou: record, repaidAmount }): IndexedRecord => ({
         section: 'ious',
         record,
         repaidAmount,
@@ -136,7 +136,7 @@ function indexRecords(data: AppData, formatMoney: MoneyFormatter): RecordFields[
         notes: [indexText(record.note), ...getRepaymentNotes(record.id)],
       }),
     ),
-    ...data.musts.map((record): RecordFields => ({
+    ...data.musts.map((record): IndexedRecord => ({
       section: 'musts',
       record,
       title: indexText(record.title),

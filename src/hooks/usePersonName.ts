@@ -16,7 +16,10 @@ function getPersonName(
   return findIndexedRecord(people, personId)?.name ?? t('common.removedPerson');
 }
 
-/** Returns the name, "You" or "Removed person". A change to another person causes no render. */
+/**
+ * Returns the name, "You", or "Removed person" for any other `personId`, null included. A change to
+ * another person causes no render.
+ */
 export function usePersonName(personId: string | null | undefined): string {
   const { t } = useTranslation();
   return useAppState((state) => getPersonName(t, state.data.people, personId));

@@ -5,7 +5,7 @@ import type { Locale } from '@/services/services';
 type DateStyle = keyof typeof DATE_STYLES;
 
 const DATE_STYLES = {
-  /** 21 Jan */
+  /** 21 Jan, with no-break spaces */
   short: { day: 'numeric', month: 'short' },
   /** Thu 21 Jan */
   shortWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -46,7 +46,10 @@ export function createFormatters({ languageTag, uses24HourClock }: Locale) {
     /** Includes the year, unless `today` is given and is in the same year. */
     formatDate: (date: string, style: DateStyle = 'short', today?: string): string => {
       const year = date.slice(0, 4) === today?.slice(0, 4) ? undefined : 'numeric';
-      return getDateFormat({ ...DATE_STYLES[style], year }).format(new Date(`${date}T00:00:00Z`));
+      const text = getDateFormat({ ...DATE_STYLES[style], year }).format(
+        new Date(`${date}T00:00:00Z`),
+      );
+      return style === 'short' ? text.replaceAll(' ', '\u00a0') : text;
     },
 
     formatTime: (time: string): string => {

@@ -50,7 +50,7 @@ export const TabButton = memo(function TabButton({
           color={isSelected ? colors.onBrand : colors.textSecondary}
         />
         {badgeCount > 0 && (
-          <View style={styles.badge}>
+          <View style={[styles.badge, badgeCount > MAX_BADGE_COUNT && styles.wideBadge]}>
             <Text variant="tab" weight="bold" color="onDangerFill" allowFontScaling={false}>
               {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
             </Text>
@@ -98,4 +98,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.dangerFill,
   },
+  wideBadge: { right: -spacing.xl },
 }));

@@ -29,6 +29,6 @@ export function serializeCollection(
   // Most saves append to a long history, whose stored JSON is extended instead of rebuilt.
   const isAppend = prefixLength > 0 && storedSuffix.size === 0 && suffix.length > 0;
   const storedJson = isAppend ? stored.readJson() : undefined;
-  if (!storedJson?.endsWith(']')) return JSON.stringify(records);
+  if (!storedJson?.endsWith('}]')) return JSON.stringify(records);
   return [storedJson.slice(0, -1), JSON.stringify(suffix).slice(1)].join(',');
 }

@@ -25,7 +25,7 @@ it('restores the previous records on Undo', async () => {
 
 it('announces the Undo offer', () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Done. Next due 10 Mar 2028. Undo is available.',
+    'Done. Next due 10\u00a0Mar\u00a02028. Undo is available.',
   );
 });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { codes } from 'currency-codes';
 
 import {
   enterText,
@@ -9,6 +10,7 @@ import {
 } from '../support/interactions';
 import {
   createCategory,
+  createMoneyIou,
   createPeople,
   createReminder,
   createRotation,
@@ -39,7 +41,7 @@ describe('70 categories', () => {
 
   it('mount at most 60 rows in the picker', async () => {
     await pressButton('Add reminder');
-    await pressButton('Category: None');
+    await pressButton('Category: Uncategorised');
 
     expect(countMountedNames()).toBeLessThanOrEqual(MAX_ROW_COUNT);
   });
@@ -55,7 +57,7 @@ describe('70 categories', () => {
     });
 
     it('save the whole order after a move on the last page', async () => {
-      await pressButton('Show 21–70 of 70');
+      await pressButton('Next page');
 
       await runAccessibilityAction('Reorder N70', 'Move up');
 
@@ -115,10 +117,23 @@ describe('70 members', () => {
   it('offer the last one as a payer on the last page', async () => {
     await showAllPayers();
 
-    await pressButton('Show 21–70 of 70');
+    await pressButton('Next page');
     await pressControl('radio', 'N70');
     await pressButton('Save shout');
 
     expect(app.getStoredData().shouts).toMatchObject([{ payerId: 'n70' }]);
   });
+});
+
+it('mounts at most 60 balance cards for 70 currencies', async () => {
+  const ious = codes()
+    .slice(0, 70)
+    .map((currency) => createMoneyIou({ id: currency, currency }));
+  await renderApp({ data: { people: createPeople('A'), ious } });
+
+  await pressButton('Settings');
+  await pressButton(/^People/);
+  await pressButton(/^A\b/);
+
+  expect(screen.getAllByText('Settle up').length).toBeLessThanOrEqual(MAX_ROW_COUNT);
 });

@@ -43,11 +43,11 @@ describe('formatDate', () => {
   const { formatDate } = createLocaleFormatters('en-AU');
 
   it('omits the current year', () => {
-    expect(formatDate('2027-05-01', 'short', '2027-03-10')).toBe('1 May');
+    expect(formatDate('2027-05-01', 'short', '2027-03-10')).toBe('1\u00a0May');
   });
 
   it('includes another year', () => {
-    expect(formatDate('2026-05-01', 'short', '2027-03-10')).toBe('1 May 2026');
+    expect(formatDate('2026-05-01', 'short', '2027-03-10')).toBe('1\u00a0May\u00a02026');
   });
 });
 

@@ -29,7 +29,7 @@ describe('due notifications', () => {
   it('states the date of the latest completion', () => {
     const [notification] = planReminder('due', { lastDoneAt: '2026-03-25' });
 
-    expect(notification.body).toBe('Due today. Last done 25 Mar 2026');
+    expect(notification.body).toBe('Due today. Last done 25\u00a0Mar\u00a02026');
   });
 
   it('keeps a time later today', () => {

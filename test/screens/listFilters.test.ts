@@ -43,7 +43,7 @@ describe('the category filter', () => {
 
     await pressButton('Add reminder');
 
-    expect(screen.getByRole('button', { name: 'Category: None' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Category: Uncategorised' })).toBeOnTheScreen();
   });
 });
 

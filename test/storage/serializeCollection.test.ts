@@ -36,3 +36,7 @@ it('returns valid JSON if the stored JSON ends in whitespace', () => {
 it('throws for an invalid appended record', () => {
   expect(() => serializePeople(people, [...people, { ...people[0], name: '' }])).toThrow('name');
 });
+
+it('returns valid JSON if the stored JSON has no records', () => {
+  expect(JSON.parse(serializePeople(people.slice(0, 1), people, '[]'))).toEqual(people);
+});

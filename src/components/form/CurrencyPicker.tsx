@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { searchCurrencies } from '@/domain/currencies';
 import { getUsedCurrencies } from '@/domain/money';
@@ -13,6 +13,7 @@ import { SearchField } from '../SearchField';
 import { Text } from '../Text';
 
 const MAX_RESULT_COUNT = 5;
+const CODE_WIDTH = 40;
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'JPY', 'AUD', 'NZD', 'CAD'];
 
 interface Props {
@@ -24,6 +25,7 @@ interface Props {
 export function CurrencyPicker({ selectedCode, onSelect }: Props) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const { fontScale } = useWindowDimensions();
   const [usedCodes] = useState(() => getUsedCurrencies(store.getState().data));
   const [query, setQuery] = useState('');
   const currencies = searchCurrencies(query, [selectedCode, ...usedCodes, ...COMMON_CURRENCIES]);
@@ -40,7 +42,7 @@ export function CurrencyPicker({ selectedCode, onSelect }: Props) {
             isSelected={code === selectedCode}
             title={name}
             leading={
-              <Text weight="bold" style={styles.code}>
+              <Text weight="bold" style={{ minWidth: CODE_WIDTH * fontScale }}>
                 {code}
               </Text>
             }
@@ -59,6 +61,5 @@ export function CurrencyPicker({ selectedCode, onSelect }: Props) {
 const styles = StyleSheet.create({
   // The minimum height stops an enclosing sheet from resizing on each keystroke.
   container: { minHeight: 344, paddingTop: spacing.md },
-  code: { minWidth: 40 },
   hint: { paddingTop: spacing.md },
 });

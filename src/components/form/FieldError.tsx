@@ -7,7 +7,7 @@ import { validation } from '@/i18n/en/validation';
 import { useColors } from '@/theme/ThemeContext';
 import { iconSize, spacing } from '@/theme/tokens';
 
-import { Icon } from '../Icon';
+import { LineIcon } from '../LineIcon';
 import { Text } from '../Text';
 import type { FieldIssue } from './formField';
 import { FormScrollContext } from './useFormScroll';
@@ -44,7 +44,12 @@ function FieldErrorMessage({ issue: { message, maximum, params } }: { issue: Fie
 
   return (
     <View ref={viewRef} accessible role="alert" style={styles.row}>
-      <Icon name="alert-circle-outline" size={iconSize.chip} color={colors.danger} />
+      <LineIcon
+        textVariant="label"
+        name="alert-circle-outline"
+        size={iconSize.chip}
+        color={colors.danger}
+      />
       <Text variant="label" color="danger" style={styles.text}>
         {text}
       </Text>

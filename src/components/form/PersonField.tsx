@@ -33,7 +33,7 @@ export function PersonField({ field, label, mode }: Props) {
       <FieldRow
         icon="account-outline"
         label={label}
-        placeholder={mode === 'required' ? t('form.choose') : undefined}
+        placeholder={t(mode === 'required' ? 'form.choose' : 'people.picker.noPerson')}
         value={personId === null ? null : name}
         onPress={openPicker}
         trailing={

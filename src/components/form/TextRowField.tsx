@@ -3,7 +3,8 @@ import { type TextInputProps, View } from 'react-native';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { iconSize, minHeight, spacing } from '@/theme/tokens';
 
-import { Icon, type IconName } from '../Icon';
+import type { IconName } from '../Icon';
+import { LineIcon } from '../LineIcon';
 import { FieldError } from './FieldError';
 import { type FormField, getFieldIssue } from './formField';
 import { TextInput } from './TextInput';
@@ -25,7 +26,7 @@ export function TextRowField({ field, icon, label, ...inputProps }: Props) {
     <View>
       <View style={[styles.row, issue && styles.invalidRow]}>
         <View style={styles.icon}>
-          <Icon name={icon} size={iconSize.row} />
+          <LineIcon textVariant="row" name={icon} />
         </View>
         <TextInput
           multiline

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useLineHeight } from '@/hooks/useLineHeight';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { minHeight, radius, spacing } from '@/theme/tokens';
 
@@ -7,7 +8,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const MARKER_SIZE = 14;
-const MARKER_OFFSET = (minHeight.touchTarget - MARKER_SIZE) / 2;
+const VERTICAL_PADDING = 11;
 
 interface Props {
   title: string;
@@ -30,11 +31,12 @@ export function HistoryRow({
   ...touchableProps
 }: Props) {
   const styles = useStyles();
+  const markerOffset = VERTICAL_PADDING + (useLineHeight('row') - MARKER_SIZE) / 2;
 
   return (
     <Touchable {...touchableProps} style={styles.row}>
-      <View style={[styles.line, isLast ? styles.lastLine : styles.continuedLine]} />
-      <View style={[styles.marker, styles[marker]]} />
+      <View style={[styles.line, isLast ? { height: markerOffset } : styles.continuedLine]} />
+      <View style={[styles.marker, styles[marker], { marginTop: markerOffset }]} />
       <View style={styles.body}>
         <View style={styles.titleRow}>
           <Text variant="row" weight="semibold" style={styles.title}>
@@ -62,17 +64,15 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.separator,
   },
   continuedLine: { bottom: 0 },
-  lastLine: { height: MARKER_OFFSET },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
-    marginTop: MARKER_OFFSET,
     borderRadius: radius.pill,
     borderWidth: 2,
   },
   filled: { backgroundColor: colors.brand, borderColor: colors.accent },
   hollow: { backgroundColor: colors.card, borderColor: colors.controlBorder },
-  body: { flex: 1, paddingVertical: 11 },
+  body: { flex: 1, paddingVertical: VERTICAL_PADDING },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

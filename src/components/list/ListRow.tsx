@@ -101,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexBasis: '50%' },
+  titles: { flexGrow: 1, flexBasis: '53%' },
   shortTitle: { flexGrow: 1, flexShrink: 1 },
   // The negative margin aligns the icon in a 44 pt target with the row's edge.
   control: { justifyContent: 'center', marginLeft: spacing.xs, marginRight: -spacing.md },

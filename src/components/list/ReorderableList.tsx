@@ -1,7 +1,9 @@
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, useContext, useMemo, useState } from 'react';
 import Sortable from 'react-native-sortables';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Identified } from '@/domain/records';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { playLightHaptic } from '@/services/haptics';
 
 import { RowOrderContext } from './DragHandle';
@@ -25,28 +27,30 @@ export function ReorderableList<Item extends Identified>({
   const scrollViewRef = useContext(ScrollViewRefContext);
   // The grid keeps a dragged order, so it is remounted if that order is not applied.
   const [gridKey, setGridKey] = useState(0);
-  const pagination = usePagination(items.length);
-  const { startIndex, endIndex } = pagination;
-  const ids = items.map((item) => item.id);
+  const pagination = usePagination(items);
+  // The array keeps its identity while the order is unchanged, so an edit renders no other handle.
+  const selectIds = useShallow((records: readonly Item[]) => records.map((record) => record.id));
+  const ids = selectIds(items);
 
-  const moveRow = (id: string, targetIndex: number) => {
+  const moveRow = useStableCallback((id: string, targetIndex: number) => {
     if (targetIndex < 0 || targetIndex >= ids.length) return;
     const orderedIds = ids.filter((otherId) => otherId !== id);
     orderedIds.splice(targetIndex, 0, id);
     if (onReorder(orderedIds)) pagination.showIndex(targetIndex);
     else setGridKey(gridKey + 1);
-  };
+  });
+  const rowOrder = useMemo(() => ({ ids, moveRow }), [ids, moveRow]);
 
   return (
     <PageButtons pagination={pagination}>
-      <RowOrderContext value={{ ids, moveRow }}>
+      <RowOrderContext value={rowOrder}>
         <Sortable.Grid
           key={gridKey}
-          data={items.slice(startIndex, endIndex)}
+          data={pagination.pageItems}
           renderItem={renderItem}
           onDragStart={playLightHaptic}
           onDragEnd={({ key, fromIndex, toIndex }) => {
-            if (fromIndex !== toIndex) moveRow(key, startIndex + toIndex);
+            if (fromIndex !== toIndex) moveRow(key, pagination.startIndex + toIndex);
           }}
           scrollableRef={scrollViewRef}
           customHandle

@@ -2,6 +2,7 @@ import { type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { Identified } from '@/domain/records';
+import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -19,11 +20,10 @@ type ListItem<Row> =
   | { type: 'strip'; id: string; strip: CardStripProps }
   | { type: 'row'; id: string; row: Row; isFirst: boolean; isLast: boolean };
 
-function flattenSection<Row extends Identified>({
-  id,
-  strip,
-  rows,
-}: CardSection<Row>): ListItem<Row>[] {
+function flattenSection<Row extends Identified>(
+  { id, strip, rows }: CardSection<Row>,
+  formatCount: (count: number) => string,
+): ListItem<Row>[] {
   const rowItems = rows.map((row, index) => ({
     type: 'row' as const,
     id: row.id,
@@ -33,7 +33,11 @@ function flattenSection<Row extends Identified>({
   }));
   if (!strip || rows.length === 0) return rowItems;
   return [
-    { type: 'strip', id: `strip:${id}`, strip: { ...strip, trailingText: String(rows.length) } },
+    {
+      type: 'strip',
+      id: `strip:${id}`,
+      strip: { ...strip, trailingText: formatCount(rows.length) },
+    },
     ...rowItems,
   ];
 }
@@ -58,7 +62,11 @@ export function SectionCardList<Row extends Identified>({
   ...listProps
 }: Props<Row>) {
   const styles = useStyles();
-  const items = useMemo(() => sections.flatMap(flattenSection), [sections]);
+  const { formatNumber } = useFormatters();
+  const items = useMemo(
+    () => sections.flatMap((section) => flattenSection(section, formatNumber)),
+    [sections, formatNumber],
+  );
 
   const renderItem = useCallback(
     ({ item }: { item: ListItem<Row> }) =>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Identified } from '@/domain/records';
@@ -5,15 +6,35 @@ import { minHeight } from '@/theme/tokens';
 
 import { RecordList, type RecordListProps } from './RecordList';
 
+const VISIBLE_ROW_COUNT = 6;
+
 interface Props<Item> extends Pick<RecordListProps<Item>, 'renderItem'> {
   data: readonly Item[];
+  selectedIndex: number;
 }
 
-/** A sheet's virtualised list, which is shorter if it has few rows. */
-export function SheetList<Item extends Identified>({ data, renderItem }: Props<Item>) {
+/** A sheet's virtualised list. It is no taller than its rows, and opens at the selected one. */
+export function SheetList<Item extends Identified>({
+  data,
+  selectedIndex,
+  renderItem,
+}: Props<Item>) {
+  const [contentHeight, setContentHeight] = useState(data.length * minHeight.fieldRow);
+
   return (
-    <View style={[styles.container, { maxHeight: data.length * minHeight.listRow }]}>
-      <RecordList layout="sheet" data={data} renderItem={renderItem} />
+    <View
+      style={[
+        styles.container,
+        { maxHeight: Math.max(contentHeight, data.length * minHeight.fieldRow) },
+      ]}
+    >
+      <RecordList
+        layout="sheet"
+        data={data}
+        renderItem={renderItem}
+        initialScrollIndex={selectedIndex < VISIBLE_ROW_COUNT ? undefined : selectedIndex - 2}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      />
     </View>
   );
 }

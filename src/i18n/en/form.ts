@@ -22,7 +22,7 @@ export const form = {
   },
   currency: {
     label: 'Currency',
-    search: 'Search currency or country',
+    search: 'Currency or country',
     noMatch: 'No currency matches. Try a code such as NZD.',
     more: 'Type to search {{count}} more.',
   },

@@ -18,7 +18,7 @@ export const ious = {
   settledWith: 'Settled with {{name}}',
   reopen: 'Reopen',
   reopened: 'IOU reopened',
-  reopenPickerTitle: 'Who is this IOU with?',
+  reopenPickerTitle: 'Who is it with?',
   deleteTitle: 'Delete this IOU?',
   deleteMessage_zero: '{{description}}. No record of it is kept.',
   deleteMessage_one: '{{description}}. Its part payment goes with it.',
@@ -44,7 +44,7 @@ export const ious = {
       },
       iOwe: {
         title: 'You don’t owe anything',
-        message: 'When you borrow money or something of a friend’s, add it here.',
+        message: 'When you borrow money or an item, add it here.',
       },
     },
     settled: {
@@ -63,7 +63,7 @@ export const ious = {
     amount: 'Amount',
     item: 'Item description',
     itemPlaceholder: { owedToMe: 'What did you lend?', iOwe: 'What did you borrow?' },
-    locked: 'This has part payments, so it stays as money in {{currency}}.',
+    locked: 'This has part payments in {{currency}}, so its type and currency can’t change.',
     who: 'Who',
     person: 'Person',
     date: 'Date',
@@ -111,6 +111,7 @@ export const ious = {
     remainderWithoutEdited: '{{money}} left without this payment',
     paidOn: 'Paid on',
     notePlaceholder: 'Cash, bank transfer…',
+    maximum: 'Enter up to {{money}}',
     leaves: 'Leaves {{money}} to pay',
     settles: 'That’s all of it, so this settles the IOU',
     save: 'Save payment',
@@ -118,7 +119,7 @@ export const ious = {
     updated: 'Payment updated',
     deleteTitle: 'Delete the payment on {{date}}?',
     deleteMessage: {
-      open: 'Any note goes with it, and {{money}} is owed again.',
+      open: '{{money}} will be owed again. Any note goes too.',
       settled: 'Any note goes with it. The IOU stays settled.',
     },
     deleted: 'Payment deleted',

@@ -17,13 +17,13 @@ export const reminders = {
   },
   frequency: {
     day_one: 'every day',
-    day_other: 'every {{count}} days',
+    day_other: 'every {{count}}\u00a0days',
     week_one: 'every week',
-    week_other: 'every {{count}} weeks',
+    week_other: 'every {{count}}\u00a0weeks',
     month_one: 'every month',
-    month_other: 'every {{count}} months',
+    month_other: 'every {{count}}\u00a0months',
     year_one: 'every year',
-    year_other: 'every {{count}} years',
+    year_other: 'every {{count}}\u00a0years',
   },
   empty: {
     title: 'No reminders yet',
@@ -89,7 +89,7 @@ export const reminders = {
     savedToHistory: 'Added to the history',
     updated: 'History updated',
     deleteTitle: 'Delete the entry for {{date}}?',
-    deleteLatestMessage: 'Any note goes with it, and the next due date is worked out without it.',
+    deleteLatestMessage: 'Any note goes with it. The next due date is worked out again.',
     deleteOlderMessage: 'Any note goes with it. The next due date stays as it is.',
   },
   postpone: {

@@ -49,7 +49,7 @@ export const shouts = {
     updated: 'Shout updated',
     deleteTitle: 'Delete this shout?',
     deleteMessage:
-      '{{name}} shouted {{when}}. Any amount and note go with it, and who’s next is worked out without it.',
+      '{{name}} shouted {{when}}. Any amount and note go too, and who’s next may change.',
     deleted: 'Shout deleted',
   },
   member: {

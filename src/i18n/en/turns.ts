@@ -56,6 +56,6 @@ export const turns = {
     doneCount: '{{count, number}} done',
     skippedCount: '{{count, number}} skipped',
     deleteHint: 'Asks to delete this entry',
-    deleteMessage: 'The entry for {{date}} leaves the history. Who’s up now doesn’t change.',
+    deleteMessage: 'This removes the entry for {{date}}. It won’t change whose turn it is.',
   },
 } as const;

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
-import type { ScrollView } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/EmptyState';
+import { FormScrollContext, useFormScroll } from '@/components/form/useFormScroll';
 import { PageHeading } from '@/components/Heading';
 import { contentStyles } from '@/components/layout/contentStyles';
 import { PageScreen } from '@/components/layout/PageScreen';
@@ -21,7 +22,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
   const { t } = useTranslation();
   const { reorderCategories } = useActions();
   const runSaveAction = useSaveAction({ isRepeatable: true });
-  const scrollViewRef = useAnimatedRef<ScrollView>();
+  const { scrollViewRef, contentRef, formScroll } = useFormScroll();
   const categories = useData('categories');
   const reminders = useData('reminders');
   const sortedCategories = useMemo(() => sortCategories(categories), [categories]);
@@ -38,31 +39,35 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
         onPress: () => navigation.navigate('CategoryEdit', {}),
       }}
     >
-      <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={contentStyles.page}>
-        <PageHeading
-          title={t('categories.title')}
-          subtitle={categories.length > 1 ? t('categories.reorderHint') : undefined}
-        />
-        {categories.length === 0 && (
-          <EmptyState
-            icon="tag-outline"
-            sideIcons={['home-outline', 'paw-outline']}
-            title={t('categories.emptyTitle')}
-            message={t('categories.emptyMessage')}
+      <Animated.ScrollView ref={scrollViewRef}>
+        <View ref={contentRef} collapsable={false} style={contentStyles.page}>
+          <PageHeading
+            title={t('categories.title')}
+            subtitle={categories.length > 1 ? t('categories.reorderHint') : undefined}
           />
-        )}
-        <ScrollViewRefContext value={scrollViewRef}>
-          <ReorderableList
-            items={sortedCategories}
-            onReorder={(orderedIds) => runSaveAction(() => reorderCategories(orderedIds))}
-            renderItem={({ item }) => (
-              <CategoryRow
-                category={item}
-                reminderCount={remindersByCategoryId.get(item.id)?.length ?? 0}
+          {categories.length === 0 && (
+            <EmptyState
+              icon="tag-outline"
+              sideIcons={['home-outline', 'paw-outline']}
+              title={t('categories.emptyTitle')}
+              message={t('categories.emptyMessage')}
+            />
+          )}
+          <FormScrollContext value={formScroll}>
+            <ScrollViewRefContext value={scrollViewRef}>
+              <ReorderableList
+                items={sortedCategories}
+                onReorder={(orderedIds) => runSaveAction(() => reorderCategories(orderedIds))}
+                renderItem={({ item }) => (
+                  <CategoryRow
+                    category={item}
+                    reminderCount={remindersByCategoryId.get(item.id)?.length ?? 0}
+                  />
+                )}
               />
-            )}
-          />
-        </ScrollViewRefContext>
+            </ScrollViewRefContext>
+          </FormScrollContext>
+        </View>
       </Animated.ScrollView>
     </PageScreen>
   );

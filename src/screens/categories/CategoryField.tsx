@@ -32,6 +32,7 @@ export function CategoryField({ field }: { field: FormField<string | null> }) {
       icon="tag-outline"
       label={t('reminders.edit.category')}
       value={category?.name ?? null}
+      placeholder={t('categories.uncategorised')}
       onPress={openPicker}
       trailing={
         category && (

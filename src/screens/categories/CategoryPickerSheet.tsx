@@ -17,7 +17,7 @@ export function CategoryPickerSheet({ route, navigation }: ScreenProps<'Category
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const categories = useData('categories');
-  const options = [...sortCategories(categories), null].map((category) => ({
+  const options = [null, ...sortCategories(categories)].map((category) => ({
     id: category ? `category:${category.id}` : 'uncategorised',
     category,
   }));
@@ -47,6 +47,7 @@ export function CategoryPickerSheet({ route, navigation }: ScreenProps<'Category
     >
       <SheetList
         data={options}
+        selectedIndex={options.findIndex(({ category }) => category?.id === selectedId)}
         renderItem={({ item: { category } }) => (
           <ChoiceRow
             role="radio"

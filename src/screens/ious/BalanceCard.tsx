@@ -58,7 +58,10 @@ export function BalanceCard({ name, balance }: { name: string; balance: Balance 
         {t(`ious.person.balance.${direction}`, { name })}
       </Text>
       <View style={styles.row}>
-        <AmountText variant={getAmountVariant(money, 'hero')} style={{ color: text }}>
+        <AmountText
+          variant={getAmountVariant(money, 'hero')}
+          style={[styles.amount, { color: text }]}
+        >
           {money}
         </AmountText>
         <Button
@@ -66,6 +69,7 @@ export function BalanceCard({ name, balance }: { name: string; balance: Balance 
           accessibilityLabel={t('ious.settleUp.accessibilityLabel', { name, currency })}
           isCompact
           onPress={confirmSettlement}
+          style={styles.button}
         />
       </View>
     </View>
@@ -73,12 +77,14 @@ export function BalanceCard({ name, balance }: { name: string; balance: Balance 
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xl, borderRadius: radius.card },
+  card: { gap: spacing.xs, padding: spacing.xl, borderRadius: radius.card },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.md,
   },
+  // The amount takes the free width, so the button grows only after it wraps to its own line.
+  amount: { flexGrow: 1000 },
+  button: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
 import { SectionHeading } from '@/components/Heading';
-import { Icon } from '@/components/Icon';
+import { LineIcon } from '@/components/LineIcon';
 import { Text } from '@/components/Text';
 import { isIouOverdue } from '@/domain/iouDates';
 import type { Iou } from '@/domain/schemas/iou';
@@ -55,7 +55,7 @@ function NoteRow({ note }: { note: string }) {
 
   return (
     <View style={styles.noteRow}>
-      <Icon name="text" size={iconSize.row} />
+      <LineIcon textVariant="row" name="text" />
       <Text selectable variant="row" style={styles.note}>
         {note}
       </Text>

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PageButtons } from '@/components/list/PageButtons';
+import { usePagination } from '@/components/list/usePagination';
 import { calculateBalances } from '@/domain/balances';
 import type { Person } from '@/domain/schemas/person';
 import { useData } from '@/hooks/useAppStore';
@@ -19,13 +21,17 @@ export function PersonBalances({ person }: { person: Person }) {
     [ious, repayments, person.id, defaultCurrency],
   );
 
+  const pagination = usePagination(balances);
+
   if (balances.length === 0) return null;
   return (
-    <View style={styles.container}>
-      {balances.map((balance) => (
-        <BalanceCard key={balance.currency} name={person.name} balance={balance} />
-      ))}
-    </View>
+    <PageButtons pagination={pagination}>
+      <View style={styles.container}>
+        {pagination.pageItems.map((balance) => (
+          <BalanceCard key={balance.currency} name={person.name} balance={balance} />
+        ))}
+      </View>
+    </PageButtons>
   );
 }
 

@@ -57,7 +57,7 @@ export function RepaymentForm(context: RepaymentContext) {
           />
         )}
       </form.Field>
-      {nextRemainder && (
+      {nextRemainder ? (
         <Notice
           tone="mint"
           icon={isSettling ? 'check-circle-outline' : 'cash'}
@@ -66,6 +66,12 @@ export function RepaymentForm(context: RepaymentContext) {
               ? t('ious.repayment.settles')
               : t('ious.repayment.leaves', { money: formatMoney(nextRemainder) })
           }
+        />
+      ) : (
+        <Notice
+          tone="gray"
+          icon="cash"
+          message={t('ious.repayment.maximum', { money: formatMoney(maximum) })}
         />
       )}
       <form.Field name="date">

@@ -58,7 +58,7 @@ export function useStatusAction(iou: Iou): StatusAction {
   if (iou.status === 'open') return { label: t('ious.settle'), icon: 'check', onPress: settleIou };
   return {
     label: t('ious.reopen'),
-    icon: 'restore',
+    icon: 'undo-variant',
     onPress: person ? () => reopenIou(iou.id, person.id) : openPersonPicker,
   };
 }

@@ -45,11 +45,7 @@ export function RatingField({ field }: { field: FormField<number | null> }) {
         {rating === null ? (
           <Text color="textSecondary">{t('musts.rating.optional')}</Text>
         ) : (
-          <TextButton
-            label={t('musts.rating.clear')}
-            color="textSecondary"
-            onPress={() => field.handleChange(null)}
-          />
+          <TextButton label={t('musts.rating.clear')} onPress={() => field.handleChange(null)} />
         )}
       </View>
     </View>

@@ -2,11 +2,11 @@ import { Trans } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Emphasis } from '@/components/Emphasis';
-import { Icon } from '@/components/Icon';
+import { LineIcon } from '@/components/LineIcon';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useColors } from '@/theme/ThemeContext';
-import { iconSize, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 interface Props {
   nextDue: string;
@@ -21,9 +21,9 @@ export function NextDuePreview({ nextDue, isHistoryOnly }: Props) {
 
   return (
     <View aria-live="polite" style={styles.row}>
-      <Icon
+      <LineIcon
         name={isHistoryOnly ? 'history' : 'autorenew'}
-        size={iconSize.row}
+
         color={colors.textSecondary}
       />
       <Text color="textSecondary" style={styles.text}>

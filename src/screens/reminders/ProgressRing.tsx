@@ -59,25 +59,25 @@ export function ProgressRing({ reminder, size }: { reminder: Reminder; size: num
   const dashOffset = circumference * (1 - calculateProgress(reminder, today));
 
   // Only a change to the same reminder animates, so a recycled row mounts no animation.
-  const currentState = {
+  const initialArcState = {
     reminderId: reminder.id,
     initialDashOffset: dashOffset,
     isAnimated: false,
   };
-  const [state, setState] = useState(currentState);
-  if (state.reminderId !== reminder.id) setState(currentState);
-  else if (!state.isAnimated && state.initialDashOffset !== dashOffset)
-    setState({ ...state, isAnimated: true });
+  const [arcState, setArcState] = useState(initialArcState);
+  if (arcState.reminderId !== reminder.id) setArcState(initialArcState);
+  else if (!arcState.isAnimated && arcState.initialDashOffset !== dashOffset)
+    setArcState({ ...arcState, isAnimated: true });
 
   return (
     <View style={[styles.container, { width: size, height: size }]}>
       <View style={styles.ring}>
         <Svg width={size} height={size}>
           <Circle {...circle} strokeOpacity={0.2} />
-          {state.isAnimated ? (
+          {arcState.isAnimated ? (
             <AnimatedArc
               {...arc}
-              initialDashOffset={state.initialDashOffset}
+              initialDashOffset={arcState.initialDashOffset}
               dashOffset={dashOffset}
             />
           ) : (

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Keyboard } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { Emphasis } from '@/components/Emphasis';
 import { ListRow } from '@/components/list/ListRow';
@@ -21,6 +22,22 @@ function HighlightedText({ segments }: { segments: readonly TextSegment[] }) {
       text
     ),
   );
+}
+
+/** A save rebuilds the index, so results are compared by the values that their rows show. */
+function getDisplayedValues({ entry, terms, match }: SearchResult): unknown[] {
+  return [
+    entry.record,
+    entry.title.text,
+    entry.names.text,
+    match.note?.text,
+    match.note?.date,
+    ...terms,
+  ];
+}
+
+function arePropsEqual(first: { result: SearchResult }, second: { result: SearchResult }): boolean {
+  return shallow(getDisplayedValues(first.result), getDisplayedValues(second.result));
 }
 
 export const SearchResultRow = memo(function SearchResultRow({ result }: { result: SearchResult }) {
@@ -73,4 +90,4 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
       onPress={openResult}
     />
   );
-});
+}, arePropsEqual);

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/Avatar';
+import { Emphasis } from '@/components/Emphasis';
 import { IconTile } from '@/components/IconTile';
 import { SECTION_ICONS } from '@/components/sectionIcons';
 import { isPartlyRepaid } from '@/domain/repayments';
 import type { SearchEntry } from '@/domain/searchIndex';
+import { useToday } from '@/hooks/useAppStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecord } from '@/hooks/useRecord';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -24,7 +26,7 @@ interface EntryPresentation {
   namesPrefix?: string;
   /** Shown if the entry has no names. */
   namesFallback?: string;
-  status?: string;
+  status?: ReactNode;
   openRecord: () => void;
 }
 
@@ -34,6 +36,7 @@ export function useEntryPresentation(entry: SearchEntry): EntryPresentation {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatDueText, formatMoney } = useFormatters();
+  const today = useToday();
   const category = useRecord('categories', section === 'reminders' ? record.categoryId : null);
 
   switch (section) {
@@ -46,7 +49,12 @@ export function useEntryPresentation(entry: SearchEntry): EntryPresentation {
       return {
         leading: <IconTile {...getCategoryAppearance(category)} size={LEADING_SIZE} />,
         namesFallback: t('categories.uncategorised'),
-        status: formatDueText(record.nextDue),
+        status:
+          record.nextDue < today ? (
+            <Emphasis color="danger">{formatDueText(record.nextDue)}</Emphasis>
+          ) : (
+            formatDueText(record.nextDue)
+          ),
         openRecord: () => navigation.navigate('ReminderDetail', { reminderId: record.id }),
       };
     case 'shouts':

@@ -33,7 +33,7 @@ export function PayerField({ field, payerIds }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
   const label = t('shouts.sheet.payer');
   const { columnCount, collapsedCount } = getLayout(payerIds.map(getPersonName));
-  const pagination = usePagination(payerIds.length);
+  const pagination = usePagination(payerIds);
 
   const renderPayers = (visibleIds: readonly string[]) =>
     columnCount > 1 ? (
@@ -66,9 +66,7 @@ export function PayerField({ field, payerIds }: Props) {
     <View>
       <FieldLabel label={label} />
       {isExpanded ? (
-        <PageButtons pagination={pagination}>
-          {renderPayers(payerIds.slice(pagination.startIndex, pagination.endIndex))}
-        </PageButtons>
+        <PageButtons pagination={pagination}>{renderPayers(pagination.pageItems)}</PageButtons>
       ) : (
         renderPayers(payerIds.slice(0, collapsedCount))
       )}

@@ -17,26 +17,38 @@ interface Props {
   personId: string;
 }
 
-/** A shout group on the detail screen of one of its members. */
-export const PersonShoutGroupRow = memo(function PersonShoutGroupRow({ group, personId }: Props) {
-  const { t } = useTranslation();
+const GroupRow = memo(function GroupRow({
+  group,
+  subtitle,
+}: {
+  group: ShoutGroup;
+  subtitle: string;
+}) {
   const navigation = useNavigation();
-  const { formatDatePhrase } = useFormatters();
-  const { history, queue } = useGroupShouts(group);
-  const latestShout = history.find((shout) => shout.payerId === personId);
 
   return (
     <ListRow
       title={group.name}
-      subtitle={joinDetails([
-        getNextPayerId(queue) === personId && t('shouts.member.next'),
-        latestShout
-          ? t('shouts.member.latestShout', { when: formatDatePhrase(latestShout.date) })
-          : t('shouts.noShouts'),
-      ])}
+      subtitle={subtitle}
       leading={<IconTile {...SHOUT_KIND_APPEARANCES[group.kind]} />}
       hasChevron
       onPress={() => navigation.navigate('ShoutGroupDetail', { groupId: group.id })}
     />
   );
 });
+
+/** A shout group on the detail screen of one of its members. */
+export function PersonShoutGroupRow({ group, personId }: Props) {
+  const { t } = useTranslation();
+  const { formatDatePhrase } = useFormatters();
+  const { history, queue } = useGroupShouts(group);
+  const latestShout = history.find((shout) => shout.payerId === personId);
+  const subtitle = joinDetails([
+    getNextPayerId(queue) === personId && t('shouts.member.next'),
+    latestShout
+      ? t('shouts.member.latestShout', { when: formatDatePhrase(latestShout.date) })
+      : t('shouts.noShouts'),
+  ]);
+
+  return <GroupRow group={group} subtitle={subtitle} />;
+}

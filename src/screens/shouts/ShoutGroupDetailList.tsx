@@ -2,9 +2,11 @@ import { useMemo } from 'react';
 
 import { PageHeading, SectionHeading } from '@/components/Heading';
 import { RecordList } from '@/components/list/RecordList';
+import { sortByCurrency } from '@/domain/money';
 import type { Shout, ShoutGroup } from '@/domain/schemas/shout';
 import { getNextPayerId } from '@/domain/shouts';
 import { getMemberTallies, getNextPayerReason, type MemberTally } from '@/domain/shoutTallies';
+import { useDefaultCurrency } from '@/hooks/useDefaultCurrency';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 import { joinDetails } from '@/i18n/joinDetails';
@@ -31,6 +33,7 @@ function createListItems(tallies: readonly MemberTally[], history: readonly Shou
 export function ShoutGroupDetailList({ group }: { group: ShoutGroup }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const defaultCurrency = useDefaultCurrency();
   const { history, queue } = useGroupShouts(group);
   const tallies = useMemo(() => getMemberTallies(queue, history), [queue, history]);
   const items = useMemo(() => createListItems(tallies, history), [tallies, history]);
@@ -43,7 +46,9 @@ export function ShoutGroupDetailList({ group }: { group: ShoutGroup }) {
             memberId={item.tally.memberId}
             shoutCount={item.tally.shoutDates.length}
             latestDate={item.tally.shoutDates[0]}
-            totalsText={item.tally.totals.map(formatMoney).join(' + ')}
+            totalsText={sortByCurrency(item.tally.totals, defaultCurrency)
+              .map(formatMoney)
+              .join(' + ')}
           />
         );
       case 'historyHeading':

@@ -2,7 +2,7 @@ import Animated from 'react-native-reanimated';
 
 import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
-import { usePersonNameLookup } from '@/hooks/usePersonName';
+import { usePersonName } from '@/hooks/usePersonName';
 import { useTransitionStyle } from '@/hooks/useTransitionStyle';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { duration, radius, spacing } from '@/theme/tokens';
@@ -27,7 +27,7 @@ interface Props {
 /** An avatar and name, positioned relative to the centre of the parent view. */
 export function CircleMember({ personId, angle, circleRadius, isCurrent }: Props) {
   const styles = useStyles();
-  const getPersonName = usePersonNameLookup();
+  const name = usePersonName(personId);
   const transformTransition = useTransitionStyle('transform', duration.standard);
   const opacityTransition = useTransitionStyle('opacity', duration.standard);
   // The first rotation moves the member along the circle. The second one keeps it upright.
@@ -59,7 +59,7 @@ export function CircleMember({ personId, angle, circleRadius, isCurrent }: Props
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
         >
-          {getPersonName(personId)}
+          {name}
         </Text>
       </Animated.View>
     </Animated.View>

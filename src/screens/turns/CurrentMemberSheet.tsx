@@ -37,6 +37,7 @@ function CurrentMemberPicker({ rotation }: { rotation: Rotation }) {
     <Sheet title={t('turns.detail.pickerTitle')} subtitle={rotation.name}>
       <SheetList
         data={members}
+        selectedIndex={rotation.currentIndex}
         renderItem={({ item: { id } }) => (
           <ChoiceRow
             role="radio"

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { PageHeading, SectionHeading } from '@/components/Heading';
-import { HeroCard } from '@/components/HeroCard';
+import { PersonHeroCard } from '@/components/PersonHeroCard';
 import { getCurrentMemberId, getNextMemberId } from '@/domain/rotations';
 import type { Rotation } from '@/domain/schemas/rotation';
 import { usePersonNameLookup } from '@/hooks/usePersonName';
@@ -37,9 +36,9 @@ export function RotationOverview({ rotation, eventCount }: Props) {
         // The key resets the circle's angles when the members are edited.
         <RotationCircle key={memberIds.join()} rotation={rotation} eventCount={eventCount} />
       ) : (
-        <HeroCard
+        <PersonHeroCard
           tone={getPaletteForId(rotationId)}
-          leading={<Avatar personId={currentId} size={52} />}
+          personId={currentId}
           title={t('turns.upNowWithName', { name: getPersonName(currentId) })}
           subtitle={t('turns.detail.nextMember', {
             name: getPersonName(nextId),

@@ -152,7 +152,7 @@ describe('reopening the IOU of a removed person', () => {
   });
 
   it('first asks who the IOU is with', () => {
-    expect(screen.getByRole('heading', { name: 'Who is this IOU with?' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Who is it with?' })).toBeOnTheScreen();
   });
 
   it('assigns the IOU to the selected person', async () => {

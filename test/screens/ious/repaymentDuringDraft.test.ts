@@ -46,7 +46,7 @@ describe('a draft changed to an item', () => {
 
 it('saves a draft changed to another currency in the currency of the repayment', async () => {
   await pressButton('Currency: AUD');
-  await enterText('Search currency or country', 'NZD');
+  await enterText('Currency or country', 'NZD');
   await pressControl('radio', /NZD/);
   await addRepaymentAboveEditor();
   await enterText('Note', 'Taxi');

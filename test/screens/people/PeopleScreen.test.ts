@@ -77,8 +77,8 @@ describe('adding a person', () => {
   it.each([
     [' ', 'Enter a name'],
     ['SAM', 'You already have that name. Try another'],
-    ['you', 'Tallymate uses that name itself. Try another'],
-    ['Removed person', 'Tallymate uses that name itself. Try another'],
+    ['you', 'That name is reserved. Try another'],
+    ['Removed person', 'That name is reserved. Try another'],
   ])('rejects the name "%s"', async (name, expectedError) => {
     await enterText('Name', name);
 

@@ -187,7 +187,7 @@ describe('the picker for a required person', () => {
   it('rejects the label of the owner as a name', async () => {
     await submitQuery('You');
 
-    expect(screen.getByText('Tallymate uses that name itself. Try another')).toBeOnTheScreen();
+    expect(screen.getByText('That name is reserved. Try another')).toBeOnTheScreen();
     expect(app.getStoredData().people).toEqual(people);
   });
 });
@@ -196,12 +196,12 @@ describe('the picker for an optional person', () => {
   it('clears the field on "No one"', async () => {
     await pressTab('Musts');
     await pressButton('Add must');
-    await pressButton('Recommended by: None');
+    await pressButton('Recommended by: No one');
     await pressControl('radio', 'Zoë');
     await pressButton('Recommended by: Zoë');
 
     await pressControl('radio', 'No one');
 
-    expect(screen.getByRole('button', { name: 'Recommended by: None' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Recommended by: No one' })).toBeOnTheScreen();
   });
 });

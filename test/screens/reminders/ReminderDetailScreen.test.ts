@@ -22,7 +22,7 @@ describe('history', () => {
   it('lists the latest entry first', async () => {
     await openDetail();
 
-    expect(getTexts(/^1 \w+ 202\d$/)).toEqual(['1 Mar 2026', '1 Jan 2025']);
+    expect(getTexts(/^1 \w+ 202\d$/)).toEqual(['1\u00a0Mar\u00a02026', '1\u00a0Jan\u00a02025']);
   });
 
   it('shows the usual gap', async () => {

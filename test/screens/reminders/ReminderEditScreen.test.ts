@@ -82,14 +82,14 @@ describe('a new reminder', () => {
   });
 
   it('saves a picked category', async () => {
-    await pressButton('Category: None');
+    await pressButton('Category: Uncategorised');
     await pressControl('radio', 'Home');
 
     expect((await saveReminder()).categoryId).toBe('home');
   });
 
   it('selects a category that is added from the picker', async () => {
-    await pressButton('Category: None');
+    await pressButton('Category: Uncategorised');
     await pressButton('Add category');
     await enterText('Name', 'Garden');
 
@@ -99,7 +99,7 @@ describe('a new reminder', () => {
   });
 
   it('keeps the draft while categories are managed', async () => {
-    await pressButton('Category: None');
+    await pressButton('Category: Uncategorised');
     await pressButton('Manage categories');
 
     await pressButton('Back');

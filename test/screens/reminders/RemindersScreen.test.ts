@@ -49,9 +49,9 @@ it('shows the due text of each row', async () => {
   await renderApp({ data });
 
   expect(getTexts(/every year$/)).toEqual([
-    '3 days overdue\u00a0· every year',
+    '3\u00a0days overdue\u00a0· every year',
     'today\u00a0· every year',
-    'in 12 days\u00a0· every year',
+    'in 12\u00a0days\u00a0· every year',
   ]);
 });
 

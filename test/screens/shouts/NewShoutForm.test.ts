@@ -143,7 +143,7 @@ describe('the currency picker', () => {
     const app = await renderShoutSheet();
     await enterText('Amount (optional)', '1500');
     await pressButton('Currency: AUD');
-    await enterText('Search currency or country', 'thailand');
+    await enterText('Currency or country', 'thailand');
     await pressControl('radio', /THB/);
 
     await pressButton('Save shout');
@@ -155,7 +155,7 @@ describe('the currency picker', () => {
     await renderShoutSheet();
     await pressButton('Currency: AUD');
 
-    await enterText('Search currency or country', 'doubloon');
+    await enterText('Currency or country', 'doubloon');
 
     expect(screen.getByText(/^No currency matches/)).toBeOnTheScreen();
   });
