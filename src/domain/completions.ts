@@ -97,10 +97,10 @@ export function updateCompletion(
   const completion = { ...getRecord(data.completions, completionId), ...input };
   const reminder = getRecord(data.reminders, completion.reminderId);
   const history = getCompletionHistory(data.completions, reminder.id);
-  return {
-    reminders: replaceRecord(data.reminders, applyEditedCompletion(reminder, history, completion)),
-    completions: replaceRecord(data.completions, completion),
-  };
+  const updatedReminder = applyEditedCompletion(reminder, history, completion);
+  const completions = replaceRecord(data.completions, completion);
+  if (updatedReminder === reminder) return { completions };
+  return { reminders: replaceRecord(data.reminders, updatedReminder), completions };
 }
 
 export function deleteCompletion(data: AppData, completionId: string): Changes {

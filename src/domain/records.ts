@@ -33,7 +33,10 @@ export function getRecord<T extends Identified>(records: readonly T[], id: strin
 
 /** Replaces the record that has the id of `replacement`, at the same index. */
 export function replaceRecord<T extends Identified>(records: readonly T[], replacement: T): T[] {
-  return records.map((record) => (record.id === replacement.id ? replacement : record));
+  const index = records.findIndex((record) => record.id === replacement.id);
+  const nextRecords = records.slice();
+  if (index !== -1) nextRecords[index] = replacement;
+  return nextRecords;
 }
 
 export function removeRecord<T extends Identified>(records: readonly T[], id: string): T[] {
