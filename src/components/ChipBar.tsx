@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -46,7 +46,6 @@ interface Props<Value> {
 /** A tab's filter chips, after an All chip, in one row that scrolls to the selected chip. */
 export function ChipBar<Value extends string>({ options, selectedValue, onSelect }: Props<Value>) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   const animated = !useReducedMotion();
   const listRef = useRef<FlatList<Option<Value | null>>>(null);
   const allOptions = [{ value: null, label: t('common.all') }, ...options];
@@ -55,9 +54,12 @@ export function ChipBar<Value extends string>({ options, selectedValue, onSelect
     onSelect(allOptions[index]?.value ?? null),
   );
 
-  useEffect(() => {
-    listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated });
-  }, [selectedIndex, animated, width]);
+  const scrollToSelection = useCallback(() => {
+    if (selectedIndex === 0) listRef.current?.scrollToOffset({ offset: 0, animated });
+    else listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated });
+  }, [selectedIndex, animated]);
+
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <FlatList<Option<Value | null>>
@@ -77,6 +79,7 @@ export function ChipBar<Value extends string>({ options, selectedValue, onSelect
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated })
       }
+      onLayout={scrollToSelection}
       windowSize={WINDOW_SIZE}
       showsHorizontalScrollIndicator={false}
       style={styles.bar}

@@ -98,5 +98,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.dangerFill,
   },
-  wideBadge: { right: -spacing.xl },
+  wideBadge: { right: -spacing.md },
 }));

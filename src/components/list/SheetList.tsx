@@ -7,6 +7,7 @@ import { minHeight } from '@/theme/tokens';
 import { RecordList, type RecordListProps } from './RecordList';
 
 const VISIBLE_ROW_COUNT = 6;
+const PRECEDING_ROW_COUNT = 2;
 
 interface Props<Item> extends Pick<RecordListProps<Item>, 'renderItem'> {
   data: readonly Item[];
@@ -19,20 +20,19 @@ export function SheetList<Item extends Identified>({
   selectedIndex,
   renderItem,
 }: Props<Item>) {
-  const [contentHeight, setContentHeight] = useState(data.length * minHeight.fieldRow);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The list has no content height until it has measured a row.
+  const maxHeight = Math.max(contentHeight, data.length * minHeight.fieldRow);
 
   return (
-    <View
-      style={[
-        styles.container,
-        { maxHeight: Math.max(contentHeight, data.length * minHeight.fieldRow) },
-      ]}
-    >
+    <View style={[styles.container, { maxHeight }]}>
       <RecordList
         layout="sheet"
         data={data}
         renderItem={renderItem}
-        initialScrollIndex={selectedIndex < VISIBLE_ROW_COUNT ? undefined : selectedIndex - 2}
+        initialScrollIndex={
+          selectedIndex < VISIBLE_ROW_COUNT ? undefined : selectedIndex - PRECEDING_ROW_COUNT
+        }
         onContentSizeChange={(_width, height) => setContentHeight(height)}
       />
     </View>

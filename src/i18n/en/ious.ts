@@ -111,7 +111,7 @@ export const ious = {
     remainderWithoutEdited: '{{money}} left without this payment',
     paidOn: 'Paid on',
     notePlaceholder: 'Cash, bank transfer…',
-    maximum: 'Enter up to {{money}}',
+    maximum: 'Any amount up to {{money}}',
     leaves: 'Leaves {{money}} to pay',
     settles: 'That’s all of it, so this settles the IOU',
     save: 'Save payment',

@@ -69,8 +69,8 @@ export function RepaymentForm(context: RepaymentContext) {
         />
       ) : (
         <Notice
-          tone="gray"
-          icon="cash"
+          tone="sky"
+          icon="information-outline"
           message={t('ious.repayment.maximum', { money: formatMoney(maximum) })}
         />
       )}

@@ -24,6 +24,12 @@ describe('a new repayment of an IOU of 20', () => {
     expect(screen.getByText('Leaves $12.50 to pay')).toBeOnTheScreen();
   });
 
+  it('states the maximum until an amount is entered', async () => {
+    await enterNewRepayment('');
+
+    expect(screen.getByText('Any amount up to $20.00')).toBeOnTheScreen();
+  });
+
   it('is saved with its date and note', async () => {
     const app = await enterNewRepayment('7.50');
     await pressButton('Yesterday');
