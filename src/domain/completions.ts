@@ -99,7 +99,7 @@ export function updateCompletion(
   const history = getCompletionHistory(data.completions, reminder.id);
   const updatedReminder = applyEditedCompletion(reminder, history, completion);
   const completions = replaceRecord(data.completions, completion);
-  if (updatedReminder === reminder) return { completions };
+  if (updatedReminder === reminder) return { reminders: data.reminders, completions };
   return { reminders: replaceRecord(data.reminders, updatedReminder), completions };
 }
 
