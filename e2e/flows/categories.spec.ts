@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { dragElement } from '../support/gestures';
+import { reorderRow } from '../support/gestures';
 import { getControl, openPreview, pressButton, test } from '../support/preview';
 
 test('a dragged category order persists across a reload', async ({ page }) => {
@@ -8,7 +8,7 @@ test('a dragged category order persists across a reload', async ({ page }) => {
   await pressButton(page, 'Settings');
   await pressButton(page, /^Categories/);
 
-  await dragElement(getControl(page, 'button', 'Reorder Home'), 0, 110);
+  await reorderRow(getControl(page, 'button', 'Reorder Home'), 110);
   await pressButton(page, 'Back');
   await page.reload();
 

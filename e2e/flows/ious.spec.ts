@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { dragElement, SWIPE_DISTANCE } from '../support/gestures';
+import { SWIPE_DISTANCE, swipeRow } from '../support/gestures';
 import { getControl, openPreview, pressButton, pressTab, test } from '../support/preview';
 
 function getPriyaRow(page) {
@@ -14,7 +14,7 @@ test.describe('swiping an IOU', () => {
   });
 
   test('settles an open IOU on a swipe to the right', async ({ page }) => {
-    await dragElement(getPriyaRow(page), SWIPE_DISTANCE, 0);
+    await swipeRow(getPriyaRow(page), SWIPE_DISTANCE);
 
     await expect(getPriyaRow(page)).toBeHidden();
     await pressButton(page, 'Settled');
@@ -25,7 +25,7 @@ test.describe('swiping an IOU', () => {
     const row = getControl(page, 'button', /^Step ladder/);
     await pressButton(page, 'Settled');
 
-    await dragElement(row, SWIPE_DISTANCE, 0);
+    await swipeRow(row, SWIPE_DISTANCE);
 
     await expect(row).toBeHidden();
     await pressButton(page, 'Settled');
@@ -33,7 +33,7 @@ test.describe('swiping an IOU', () => {
   });
 
   test('deletes after a swipe to the left and a confirmation', async ({ page }) => {
-    await dragElement(getPriyaRow(page), -SWIPE_DISTANCE, 0);
+    await swipeRow(getPriyaRow(page), -SWIPE_DISTANCE);
     await pressButton(page, 'Delete');
 
     await expect(page.getByText('1 overdue · 5 open')).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { dragElement } from '../support/gestures';
+import { reorderRow } from '../support/gestures';
 import { getControl, openPreview, pressButton, test } from '../support/preview';
 
 const ROW_HEIGHT = 53;
@@ -18,11 +18,7 @@ test('a drag on a later page moves the category by its index in the whole list',
   const handle = getControl(page, 'button', /^Reorder .* 40$/);
   await expect(handle).toHaveAttribute('aria-valuetext', /^44 of/);
 
-  // The list ignores a drag until it has measured all 50 rows.
-  await expect(async () => {
-    await dragElement(handle, 0, 2 * ROW_HEIGHT);
-    await expect(handle).not.toHaveAttribute('aria-valuetext', /^44 of/, { timeout: 5000 });
-  }).toPass();
+  await reorderRow(handle, 2 * ROW_HEIGHT);
 
   await expect(handle).toHaveAttribute('aria-valuetext', /^46 of/);
 });

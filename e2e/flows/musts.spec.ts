@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { dragElement, SWIPE_DISTANCE } from '../support/gestures';
+import { SWIPE_DISTANCE, swipeRow } from '../support/gestures';
 import { getControl, openPreview, pressButton, pressTab, test } from '../support/preview';
 
 test.beforeEach(async ({ page }) => {
@@ -9,7 +9,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('swiping a must right marks it done', async ({ page }) => {
-  await dragElement(getControl(page, 'button', /^Piranesi/), SWIPE_DISTANCE, 0);
+  await swipeRow(getControl(page, 'button', /^Piranesi/), SWIPE_DISTANCE);
   await pressButton(page, 'Mark done');
 
   await expect(getControl(page, 'checkbox', 'Mark Piranesi done')).toBeChecked();
@@ -18,13 +18,13 @@ test('swiping a must right marks it done', async ({ page }) => {
 test('swiping a done must right moves it back to To do', async ({ page }) => {
   await pressTab(page, 'Done');
 
-  await dragElement(getControl(page, 'button', /^Café Léon/), SWIPE_DISTANCE, 0);
+  await swipeRow(getControl(page, 'button', /^Café Léon/), SWIPE_DISTANCE);
 
   await expect(getControl(page, 'checkbox', 'Mark Café Léon done')).not.toBeChecked();
 });
 
 test('swiping a must left deletes it after confirmation', async ({ page }) => {
-  await dragElement(getControl(page, 'button', /^Piranesi/), -SWIPE_DISTANCE, 0);
+  await swipeRow(getControl(page, 'button', /^Piranesi/), -SWIPE_DISTANCE);
   await pressButton(page, 'Delete');
 
   await expect(page.getByText('5 to try')).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { dragElement, SWIPE_DISTANCE } from '../support/gestures';
+import { SWIPE_DISTANCE, swipeRow } from '../support/gestures';
 import { enterText, getControl, openPreview, pressButton, test } from '../support/preview';
 
 test('a completed reminder and its note persist across a reload', async ({ page }) => {
@@ -23,14 +23,14 @@ test.describe('swiping a row', () => {
   test.beforeEach(({ page }) => openPreview(page, { fixture: 'sample' }));
 
   test('right completes it through the Completion sheet', async ({ page }) => {
-    await dragElement(getControl(page, 'button', /^Clean gutters/), SWIPE_DISTANCE, 0);
+    await swipeRow(getControl(page, 'button', /^Clean gutters/), SWIPE_DISTANCE);
     await pressButton(page, 'Mark done');
 
     await expect(getControl(page, 'button', /^Clean gutters in 365 days/)).toBeVisible();
   });
 
   test('left deletes it after confirmation', async ({ page }) => {
-    await dragElement(getControl(page, 'checkbox', 'Mark Clean gutters done'), -SWIPE_DISTANCE, 0);
+    await swipeRow(getControl(page, 'checkbox', 'Mark Clean gutters done'), -SWIPE_DISTANCE);
     await pressButton(page, 'Delete');
 
     await expect(getControl(page, 'heading', 'Reminders')).toBeVisible();
@@ -38,14 +38,14 @@ test.describe('swiping a row', () => {
   });
 
   test('less than the commit distance opens nothing', async ({ page }) => {
-    await dragElement(getControl(page, 'button', /^Clean gutters/), 40, 0);
+    await swipeRow(getControl(page, 'button', /^Clean gutters/), 40);
     await pressButton(page, 'Settings');
 
     await expect(getControl(page, 'heading', 'Settings')).toBeVisible();
   });
 
   test('leaves it pressable after the sheet is closed', async ({ page }) => {
-    await dragElement(getControl(page, 'button', /^Clean gutters/), SWIPE_DISTANCE, 0);
+    await swipeRow(getControl(page, 'button', /^Clean gutters/), SWIPE_DISTANCE);
     await pressButton(page, 'Close');
     await pressButton(page, /^Clean gutters 3 days overdue/);
 

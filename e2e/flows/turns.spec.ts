@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { dragElement } from '../support/gestures';
+import { reorderRow } from '../support/gestures';
 import { getControl, openPreview, pressButton, pressTab, test } from '../support/preview';
 
 const ROW_HEIGHT = 53;
@@ -15,7 +15,7 @@ test('dragging a member changes the turn order', async ({ page }) => {
   await openRotation(page, /^Book club host/);
   await pressButton(page, 'Edit Book club host');
 
-  await dragElement(getControl(page, 'button', 'Reorder Theo'), 0, 2 * ROW_HEIGHT);
+  await reorderRow(getControl(page, 'button', 'Reorder Theo'), 2 * ROW_HEIGHT);
   await expect(getControl(page, 'button', 'Reorder Theo')).toHaveAttribute(
     'aria-valuetext',
     '3 of 5',

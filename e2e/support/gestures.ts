@@ -2,28 +2,37 @@
 export const SWIPE_DISTANCE = 130;
 
 const STEP_COUNT = 12;
-const STEP_DURATION_MS = 25;
+/** A reorderable list applies the last pointer position within this many frames. */
+const REORDER_FRAME_COUNT = 3;
+
+function waitForFrame(page) {
+  return page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+}
 
 /** Presses the centre of `locator` and moves by the offsets, without releasing the pointer. */
 export async function startDrag(locator, offsetX, offsetY) {
   const page = locator.page();
   await locator.hover();
-  // A reorderable list accepts a drag only after it has measured its rows.
-  await page.waitForTimeout(500);
-  // Measuring or scrolling can move the element away from the pointer.
-  await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.down();
-  // A drag handle cancels if the pointer moves before it activates.
-  await page.waitForTimeout(300);
   for (let step = 1; step <= STEP_COUNT; step += 1) {
     const fraction = step / STEP_COUNT;
     await page.mouse.move(x + width / 2 + offsetX * fraction, y + height / 2 + offsetY * fraction);
-    await page.waitForTimeout(STEP_DURATION_MS);
+    await waitForFrame(page);
   }
 }
 
-export async function dragElement(locator, offsetX, offsetY) {
-  await startDrag(locator, offsetX, offsetY);
-  await locator.page().mouse.up();
+export async function swipeRow(row, offsetX) {
+  await startDrag(row, offsetX, 0);
+  await row.page().mouse.up();
+}
+
+export async function reorderRow(handle, offsetY) {
+  const page = handle.page();
+  // A reorderable list accepts a drag once it has measured its rows and positioned them absolutely.
+  await page.locator('[style*="position: absolute"]').filter({ has: handle }).waitFor();
+  await startDrag(handle, 0, offsetY);
+  for (let frameIndex = 0; frameIndex < REORDER_FRAME_COUNT; frameIndex += 1)
+    await waitForFrame(page);
+  await page.mouse.up();
 }

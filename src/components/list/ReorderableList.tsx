@@ -55,6 +55,8 @@ export function ReorderableList<Item extends Identified>({
           scrollableRef={scrollViewRef}
           customHandle
           dragActivationDelay={0}
+          // Activation takes two frames, in which a movement beyond this offset cancels the drag.
+          dragActivationFailOffset={Infinity}
           enableActiveItemSnap={false}
           activeItemScale={1.02}
           inactiveItemOpacity={1}
