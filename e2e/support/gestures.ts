@@ -27,12 +27,17 @@ export async function swipeRow(row, offsetX) {
   await row.page().mouse.up();
 }
 
-export async function reorderRow(handle, offsetY) {
+/** Drags the row of `handle` by `offsetY`, without releasing the pointer. */
+export async function startReorder(handle, offsetY) {
   const page = handle.page();
   // A reorderable list accepts a drag once it has measured its rows and positioned them absolutely.
   await page.locator('[style*="position: absolute"]').filter({ has: handle }).waitFor();
   await startDrag(handle, 0, offsetY);
   for (let frameIndex = 0; frameIndex < REORDER_FRAME_COUNT; frameIndex += 1)
     await waitForFrame(page);
-  await page.mouse.up();
+}
+
+export async function reorderRow(handle, offsetY) {
+  await startReorder(handle, offsetY);
+  await handle.page().mouse.up();
 }
