@@ -10,6 +10,8 @@ export function createFeedbackActions({ store, commitChanges }: ActionContext) {
       if (undoOffer) commitChanges(undoOffer.previousData);
     },
     showToast: (toast: Toast) => store.setState({ toast }),
-    dismissToast: () => store.setState({ toast: null }),
+    dismissToast: () => {
+      if (store.getState().toast) store.setState({ toast: null });
+    },
   };
 }
