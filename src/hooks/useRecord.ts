@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import type { AppData, CollectionName } from '@/domain/appData';
 import { findIndexedRecord } from '@/domain/records';
 
-import { useAppState } from './useAppStore';
+import { useAppState, useAppStore } from './useAppStore';
 
 type RecordOf<Name extends CollectionName> = AppData[Name][number];
 
@@ -27,15 +27,22 @@ export function useRouteRecord<Name extends CollectionName>(
   id: string,
 ): RecordOf<Name> | undefined {
   const navigation = useNavigation();
+  const store = useAppStore();
   const record = useRecord(collectionName, id);
   const [lastRecord, setLastRecord] = useState(record);
   if (record && record !== lastRecord) setLastRecord(record);
 
-  const isDeleted = !record;
+  // A subscription closes the screen in the same render as the deletion.
   useFocusEffect(
     useCallback(() => {
-      if (isDeleted) navigation.goBack();
-    }, [isDeleted, navigation]),
+      const closeIfDeleted = () => {
+        const records = store.getState().data[collectionName];
+        const isDeleted = !findIndexedRecord<RecordOf<Name>>(records, id);
+        if (isDeleted && navigation.isFocused()) navigation.goBack();
+      };
+      closeIfDeleted();
+      return store.subscribe(closeIfDeleted);
+    }, [store, collectionName, id, navigation]),
   );
 
   return record ?? lastRecord;

@@ -44,6 +44,16 @@ it.each([
   },
 );
 
+it('closes only the detail screen of a deleted record', async () => {
+  const { navigation } = await renderRoute('Search', undefined, data);
+  act(() => navigation.navigate('ReminderDetail', { reminderId: 'gutters' }));
+  await pressButton('Delete Clean gutters');
+
+  await pressButton('Delete');
+
+  expect(navigation.getRootState().routes).toMatchObject([{ name: 'Tabs' }, { name: 'Search' }]);
+});
+
 it.each([
   ['CompletionSheet', { reminderId: 'missing' }],
   ['CompletionSheet', { reminderId: 'gutters', completionId: 'missing' }],
