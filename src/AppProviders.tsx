@@ -4,7 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TranslationProvider } from '@/components/TranslationProvider';
-import { AppStoreContext } from '@/hooks/useAppStore';
+import { AppStoreContext, RenderedStateContext } from '@/hooks/useAppStore';
 import { FormattersContext } from '@/hooks/useFormatters';
 import { createFormatters } from '@/i18n/formatters';
 import type { Services } from '@/services/services';
@@ -19,17 +19,19 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   return (
     <ServicesContext value={services}>
       <AppStoreContext value={store}>
-        <FormattersContext value={formatters}>
-          <TranslationProvider>
-            <GestureHandlerRootView>
-              <SafeAreaProvider>
-                <KeyboardProvider>
-                  <ThemeProvider>{children}</ThemeProvider>
-                </KeyboardProvider>
-              </SafeAreaProvider>
-            </GestureHandlerRootView>
-          </TranslationProvider>
-        </FormattersContext>
+        <RenderedStateContext value={store}>
+          <FormattersContext value={formatters}>
+            <TranslationProvider>
+              <GestureHandlerRootView>
+                <SafeAreaProvider>
+                  <KeyboardProvider>
+                    <ThemeProvider>{children}</ThemeProvider>
+                  </KeyboardProvider>
+                </SafeAreaProvider>
+              </GestureHandlerRootView>
+            </TranslationProvider>
+          </FormattersContext>
+        </RenderedStateContext>
       </AppStoreContext>
     </ServicesContext>
   );

@@ -3,12 +3,15 @@ import { useStore } from 'zustand';
 
 import type { AppData } from '@/domain/appData';
 import type { SectionName, SortOrders } from '@/domain/schemas/settings';
-import type { AppState } from '@/store/appState';
+import type { AppState, StateStore } from '@/store/appState';
 import type { Actions, AppStore } from '@/store/appStore';
 
 import { useRequiredContext } from './useRequiredContext';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
+
+/** The state that components render: the app store, or a DeferredStateProvider's copy of it. */
+export const RenderedStateContext = createContext<StateStore | null>(null);
 
 /** Returns the store without subscribing to it, for event handlers and effects. */
 export function useAppStore(): AppStore {
@@ -17,7 +20,7 @@ export function useAppStore(): AppStore {
 
 /** `selector` must return a primitive or an existing reference. Derive new objects in useMemo. */
 export function useAppState<T>(selector: (state: AppState) => T): T {
-  return useStore(useAppStore(), selector);
+  return useStore(useRequiredContext(RenderedStateContext, 'RenderedStateContext'), selector);
 }
 
 export function useData<Key extends keyof AppData>(key: Key): AppData[Key] {

@@ -6,6 +6,7 @@ import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
 import { ShoutsScreen } from '@/screens/shouts/ShoutsScreen';
 import { TurnsScreen } from '@/screens/turns/TurnsScreen';
 
+import { DeferredStateProvider } from './DeferredStateProvider';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -15,6 +16,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      screenLayout={({ children }) => <DeferredStateProvider>{children}</DeferredStateProvider>}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="reminders" component={RemindersScreen} />
