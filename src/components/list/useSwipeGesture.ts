@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -22,21 +22,20 @@ interface Options {
 /** A horizontal drag that moves a view on the UI thread, and moves it back on release. */
 export function useSwipeGesture({ recordId, onStart, onClose, onCommit }: Options) {
   const offset = useSharedValue(0);
-  const [arePanelsVisible, setArePanelsVisible] = useState(false);
-  const swipedIdRef = useRef(recordId);
-
+  const [swipedId, setSwipedId] = useState<string | null>(null);
   // FlashList can reuse the row for another record during a swipe.
+  const isRecycled = swipedId !== null && swipedId !== recordId;
+
   const handleCommit = useStableCallback((direction: 'left' | 'right') => {
-    if (swipedIdRef.current === recordId) onCommit(direction);
+    if (!isRecycled) onCommit(direction);
   });
 
   const handleStart = useStableCallback(() => {
-    swipedIdRef.current = recordId;
-    setArePanelsVisible(true);
+    setSwipedId(recordId);
     onStart();
   });
   const handleClose = useStableCallback(() => {
-    setArePanelsVisible(false);
+    setSwipedId(null);
     onClose();
   });
 
@@ -62,7 +61,9 @@ export function useSwipeGesture({ recordId, onStart, onClose, onCommit }: Option
     [handleClose, handleCommit, handleStart, offset],
   );
 
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: isRecycled ? 0 : offset.get() }],
+  }));
 
-  return { gesture, animatedStyle, arePanelsVisible };
+  return { gesture, animatedStyle, arePanelsVisible: swipedId === recordId };
 }
