@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PaletteName } from '@/domain/schemas/category';
@@ -15,7 +16,7 @@ interface Props {
   size?: number;
 }
 
-export function Avatar({ personId, size = 36 }: Props) {
+export const Avatar = memo(function Avatar({ personId, size = 36 }: Props) {
   const person = useRecord('people', personId);
   const isOwner = personId === OWNER_ID;
   const fallbackPalette: PaletteName = isOwner ? 'mint' : 'gray';
@@ -36,7 +37,7 @@ export function Avatar({ personId, size = 36 }: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },

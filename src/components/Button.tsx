@@ -7,6 +7,7 @@ import { iconSize, minHeight, radius, spacing } from '@/theme/tokens';
 import { fontFamily, getMaxFontScale, typography } from '@/theme/typography';
 
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { PressScale } from './PressScale';
 
 const VARIANT_COLORS = {
@@ -29,7 +30,7 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -47,7 +48,7 @@ export function Button({
         <PaperButton
           {...pressHandlers}
           mode="contained"
-          onPress={() => onPress()}
+          onPress={onPress}
           accessibilityLabel={accessibilityLabel ?? label}
           icon={icon && (() => <Icon name={icon} size={iconSize.chip} color={labelColor} />)}
           buttonColor={colors[VARIANT_COLORS[variant].fill]}
@@ -67,7 +68,7 @@ export function Button({
       )}
     </PressScale>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { maxWidth: '100%' },

@@ -7,6 +7,7 @@ import { iconSize, minHeight, radius, spacing } from '@/theme/tokens';
 import { getMaxFontScale, typography } from '@/theme/typography';
 
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { PressScale } from './PressScale';
 
 export const CHIP_HIT_SLOP = (minHeight.touchTarget - minHeight.chip) / 2;
@@ -20,7 +21,13 @@ interface Props {
   fill?: 'card' | 'surface';
 }
 
-export function Chip({ label, onPress, isSelected = false, icon, fill = 'surface' }: Props) {
+export const Chip = memoizeControl(function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  icon,
+  fill = 'surface',
+}: Props) {
   const colors = useColors();
   const labelColor = isSelected ? colors.onAccent : colors.text;
 
@@ -29,7 +36,7 @@ export function Chip({ label, onPress, isSelected = false, icon, fill = 'surface
       {(pressHandlers) => (
         <PaperChip
           {...pressHandlers}
-          onPress={() => onPress()}
+          onPress={onPress}
           selected={isSelected}
           showSelectedCheck={false}
           accessibilityLabel={label}
@@ -49,7 +56,7 @@ export function Chip({ label, onPress, isSelected = false, icon, fill = 'surface
       )}
     </PressScale>
   );
-}
+});
 
 /** Lays chips out in rows that wrap. */
 export function ChipGroup({ isCentered, children }: PropsWithChildren<{ isCentered?: boolean }>) {

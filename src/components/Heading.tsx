@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** The title at the top of a plain page. */
-export function PageHeading({ title, subtitle }: Props) {
+export const PageHeading = memo(function PageHeading({ title, subtitle }: Props) {
   return (
     <View style={styles.pageHeading}>
       <Text role="heading" variant={getTitleVariant(title)}>
@@ -32,9 +32,13 @@ export function PageHeading({ title, subtitle }: Props) {
       {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
     </View>
   );
-}
+});
 
-export function SectionHeading({ title, subtitle, trailing }: Props & { trailing?: ReactNode }) {
+export const SectionHeading = memo(function SectionHeading({
+  title,
+  subtitle,
+  trailing,
+}: Props & { trailing?: ReactNode }) {
   return (
     <View style={styles.sectionHeading}>
       <View style={styles.row}>
@@ -50,7 +54,7 @@ export function SectionHeading({ title, subtitle, trailing }: Props & { trailing
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pageHeading: { gap: spacing.xxs, paddingBottom: spacing.xl },

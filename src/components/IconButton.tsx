@@ -5,6 +5,7 @@ import { useColors } from '@/theme/ThemeContext';
 import { minHeight } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Touchable } from './Touchable';
 
 interface IconTargetProps {
@@ -29,13 +30,17 @@ interface Props extends IconTargetProps {
   onPress: () => void;
 }
 
-export function IconButton({ accessibilityLabel, onPress, ...iconProps }: Props) {
+export const IconButton = memoizeControl(function IconButton({
+  accessibilityLabel,
+  onPress,
+  ...iconProps
+}: Props) {
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress}>
       <IconTarget {...iconProps} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {

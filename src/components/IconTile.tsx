@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PaletteName } from '@/domain/schemas/category';
@@ -10,7 +11,11 @@ export interface IconAppearance {
   palette: PaletteName;
 }
 
-export function IconTile({ icon, palette, size = 36 }: IconAppearance & { size?: number }) {
+export const IconTile = memo(function IconTile({
+  icon,
+  palette,
+  size = 36,
+}: IconAppearance & { size?: number }) {
   const { tint, text } = useColors().palettes[palette];
 
   return (
@@ -23,7 +28,7 @@ export function IconTile({ icon, palette, size = 36 }: IconAppearance & { size?:
       <Icon name={icon} size={Math.round(size * 0.55)} color={text} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -18,9 +18,11 @@ export function PressScale({ style, children }: Props) {
     ? { opacity: isPressed ? pressFeedback.opacity : 1 }
     : { transform: [{ scale: isPressed ? pressFeedback.scale : 1 }] };
 
-  return (
-    <Animated.View style={[style, transitionStyle, feedbackStyle]}>
-      {children({ onPressIn: () => setIsPressed(true), onPressOut: () => setIsPressed(false) })}
-    </Animated.View>
+  // A press changes only this component's style, so it does not render the child again.
+  const child = useMemo(
+    () => children({ onPressIn: () => setIsPressed(true), onPressOut: () => setIsPressed(false) }),
+    [children],
   );
+
+  return <Animated.View style={[style, transitionStyle, feedbackStyle]}>{child}</Animated.View>;
 }

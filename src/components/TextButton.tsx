@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorRole } from '@/theme/colors';
 import { minHeight, spacing } from '@/theme/tokens';
 
+import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,15 +14,20 @@ interface Props {
   accessibilityLabel?: string;
 }
 
-export function TextButton({ label, onPress, color, accessibilityLabel }: Props) {
+export const TextButton = memoizeControl(function TextButton({
+  label,
+  onPress,
+  color,
+  accessibilityLabel,
+}: Props) {
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
       <Text variant="row" weight="semibold" color={color}>
         {label}
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -6,6 +6,7 @@ import { iconSize } from '@/theme/tokens';
 
 import { Icon, type IconName } from '../Icon';
 import { ListRow, type ListRowProps } from '../list/ListRow';
+import { memoizeControl } from '../memoizeControl';
 import { Text } from '../Text';
 
 export interface FieldRowProps extends Omit<ListRowProps, 'title' | 'leading' | 'variant'> {
@@ -18,7 +19,7 @@ export interface FieldRowProps extends Omit<ListRowProps, 'title' | 'leading' | 
 }
 
 /** A row with an icon, a label and a value, as used in editors, detail screens and Settings. */
-export function FieldRow({
+export const FieldRow = memoizeControl(function FieldRow({
   icon,
   label,
   value,
@@ -53,7 +54,7 @@ export function FieldRow({
       {...rowProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   value: { maxWidth: '100%' },

@@ -4,6 +4,7 @@ import { createThemedStyles, useColors } from '@/theme/ThemeContext';
 import { minHeight, radius, spacing } from '@/theme/tokens';
 
 import { Icon } from '../Icon';
+import { memoizeControl } from '../memoizeControl';
 import { PressScale } from '../PressScale';
 
 export interface AddButtonProps {
@@ -11,7 +12,7 @@ export interface AddButtonProps {
   onPress: () => void;
 }
 
-export function AddButton({ label, onPress }: AddButtonProps) {
+export const AddButton = memoizeControl(function AddButton({ label, onPress }: AddButtonProps) {
   const colors = useColors();
   const styles = useStyles();
 
@@ -22,7 +23,7 @@ export function AddButton({ label, onPress }: AddButtonProps) {
           {...pressHandlers}
           role="button"
           aria-label={label}
-          onPress={() => onPress()}
+          onPress={onPress}
           style={styles.button}
         >
           <Icon name="plus" size={30} color={colors.addButtonIcon} />
@@ -30,7 +31,7 @@ export function AddButton({ label, onPress }: AddButtonProps) {
       )}
     </PressScale>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   container: { alignSelf: 'flex-end', margin: spacing.sm },

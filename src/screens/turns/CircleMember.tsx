@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Animated from 'react-native-reanimated';
 
 import { Avatar } from '@/components/Avatar';
@@ -25,7 +26,12 @@ interface Props {
 }
 
 /** An avatar and name, positioned relative to the centre of the parent view. */
-export function CircleMember({ personId, angle, circleRadius, isCurrent }: Props) {
+export const CircleMember = memo(function CircleMember({
+  personId,
+  angle,
+  circleRadius,
+  isCurrent,
+}: Props) {
   const styles = useStyles();
   const name = usePersonName(personId);
   const transformTransition = useTransitionStyle('transform', duration.standard);
@@ -64,7 +70,7 @@ export function CircleMember({ personId, angle, circleRadius, isCurrent }: Props
       </Animated.View>
     </Animated.View>
   );
-}
+});
 
 // The card colour masks the dashed line behind the avatar and the name.
 const useStyles = createThemedStyles((colors) => ({
