@@ -3,7 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { DialogProvider } from '@/components/DialogProvider';
-import { FeedbackTimeouts } from '@/components/FeedbackTimeouts';
+import { FeedbackAnnouncer } from '@/components/FeedbackAnnouncer';
 import { useAppState } from '@/hooks/useAppStore';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { ErrorBoundary } from '@/screens/data/ErrorBoundary';
@@ -28,7 +28,7 @@ export function App({ services }: { services: Services }) {
 
   return (
     <AppProviders services={services}>
-      <FeedbackTimeouts />
+      <FeedbackAnnouncer />
       <ErrorBoundary>
         <DialogProvider>{isReady && <AppContent />}</DialogProvider>
       </ErrorBoundary>

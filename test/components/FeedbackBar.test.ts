@@ -54,3 +54,30 @@ it('keeps the offer if Undo fails to save', async () => {
 
   expect(queryUndoButton()).toBeOnTheScreen();
 });
+
+describe('a save error', () => {
+  const SAVE_ERROR = "Couldn't save, try again";
+
+  beforeEach(async () => {
+    await pressButton('Undo');
+    app.storage.remainingWriteCount = 0;
+  });
+
+  it('disappears from a tab after 6 seconds', async () => {
+    await selectMenuItem('Sort by', 'Title');
+    const errorText = screen.getByText(SAVE_ERROR);
+
+    await advanceTime(6000);
+
+    expect(errorText).not.toBeOnTheScreen();
+  });
+
+  it('stays in an open form', async () => {
+    await pressControl('checkbox', 'Mark Clean gutters done');
+    await pressButton('Mark done');
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText(SAVE_ERROR)).toBeOnTheScreen();
+  });
+});

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useActions, useAppState } from '@/hooks/useAppStore';
@@ -7,6 +8,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { minHeight, radius, spacing } from '@/theme/tokens';
 
+import { FEEDBACK_TIMEOUT_MS } from '../FeedbackAnnouncer';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 
@@ -15,11 +17,18 @@ export function FeedbackBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const { undoChange } = useActions();
+  const { undoChange, dismissToast } = useActions();
   const runSaveAction = useSaveAction({ isRepeatable: true });
   const toast = useAppState((state) => (isFocused ? state.toast : null));
   const undoOffer = useAppState((state) => (isFocused ? state.undoOffer : null));
   const isError = toast?.tone === 'error';
+
+  // A form has no feedback bar, so its save error has no timeout.
+  useEffect(() => {
+    if (!toast) return;
+    const timeout = setTimeout(dismissToast, FEEDBACK_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [toast, dismissToast]);
 
   return (
     <>
