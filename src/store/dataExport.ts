@@ -25,26 +25,28 @@ function readRecoverableValues(storage: KeyValueStore): Map<string, string> {
   return rawValues;
 }
 
-function writeExportFile({ store, storage, files, commitChanges }: ActionContext): WrittenFile {
-  const now = new Date();
+function writeExportFile({ store, storage, files }: ActionContext, now: Date): WrittenFile {
   const { data, loadError } = store.getState();
   const settings = { ...data.settings, lastExportedAt: now.toISOString() };
   const file = loadError
     ? createRawExportFile(readRecoverableValues(storage), now)
     : createExportFile({ ...data, settings }, now);
-  const uri = files.writeExportFile(file.name, file.text);
+  return { ...file, uri: files.writeExportFile(file.name, file.text) };
+}
+
+function storeExportTime({ getData, commitChanges }: ActionContext, now: Date): void {
   try {
-    if (!loadError) commitChanges({ settings });
+    commitChanges({ settings: { ...getData().settings, lastExportedAt: now.toISOString() } });
   } catch {
-    // An export matters most when storage is failing, so it continues without lastExportedAt.
+    // The export succeeded, although storage is failing or its data is unreadable.
   }
-  return { ...file, uri };
 }
 
 async function exportData(context: ActionContext): Promise<ExportError | null> {
+  const now = new Date();
   let file: WrittenFile;
   try {
-    file = writeExportFile(context);
+    file = writeExportFile(context, now);
   } catch {
     return 'writeFailed';
   }
@@ -53,6 +55,7 @@ async function exportData(context: ActionContext): Promise<ExportError | null> {
   } catch {
     return 'shareFailed';
   }
+  storeExportTime(context, now);
   return exceedsSizeLimit(file) ? 'tooLarge' : null;
 }
 

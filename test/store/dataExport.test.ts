@@ -55,6 +55,15 @@ describe('exportData', () => {
     expect(getData().settings.lastExportedAt).toBeNull();
   });
 
+  it('stores no time when sharing is unavailable', async () => {
+    const { actions, files, getData } = createTestStore();
+    files.isSharingAvailable = false;
+
+    await actions.exportData();
+
+    expect(getData().settings.lastExportedAt).toBeNull();
+  });
+
   it('ignores a second call while the share sheet is open', async () => {
     const { actions, files } = createTestStore();
 
