@@ -7,17 +7,27 @@ export interface FilterRules<Item, Filter> {
   getFilterAfterSave: (filter: Filter, savedRecord: Item, previousRecord?: Item) => Filter;
 }
 
-/** Returns the one new record, else the one changed record. A restore has many, and returns none. */
+/**
+ * Returns the one new record, else the one changed record, else the one that has left the list.
+ * A restore has many of each, and returns none.
+ */
 function findSavedRecord<Item extends Identified>(
   previousRecords: readonly Item[],
   records: readonly Item[],
+  isListed: (record: Item | undefined) => boolean,
 ): Item | undefined {
   const previousById = new Map(previousRecords.map((record) => [record.id, record]));
   const changedRecords = records.filter((record) => record !== previousById.get(record.id));
-  // A new reminder can also change the notificationId of another one.
+  // Saving a reminder can also change the notificationId of another one.
   const newRecords = changedRecords.filter((record) => !previousById.has(record.id));
   if (newRecords.length === 1) return newRecords[0];
-  return changedRecords.length === 1 ? changedRecords[0] : undefined;
+  if (changedRecords.length === 1) return changedRecords[0];
+  if (changedRecords.length === records.length) return undefined;
+
+  const unlistedRecords = changedRecords.filter(
+    (record) => isListed(previousById.get(record.id)) && !isListed(record),
+  );
+  return unlistedRecords.length === 1 ? unlistedRecords[0] : undefined;
 }
 
 /**
@@ -30,15 +40,17 @@ export function adjustFilter<Item extends Identified, Filter>(
   previousRecords: readonly Item[],
   records: readonly Item[],
 ): Filter {
-  const savedRecord = findSavedRecord(previousRecords, records);
+  const isListed = (record: Item | undefined) =>
+    record !== undefined && rules.matchesFilter(record, filter);
+  const savedRecord = findSavedRecord(previousRecords, records, isListed);
   if (!savedRecord) {
     const previousSet = new Set(previousRecords);
     const hasUnchangedRecord = records.some((record) => previousSet.has(record));
     return hasUnchangedRecord ? filter : rules.getDefaultFilter(records);
   }
-  if (rules.matchesFilter(savedRecord, filter)) return filter;
+  if (isListed(savedRecord)) return filter;
 
   const previousRecord = findRecord(previousRecords, savedRecord.id);
-  if (previousRecord && !rules.matchesFilter(previousRecord, filter)) return filter;
+  if (previousRecord && !isListed(previousRecord)) return filter;
   return rules.getFilterAfterSave(filter, savedRecord, previousRecord);
 }
