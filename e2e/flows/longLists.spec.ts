@@ -17,6 +17,8 @@ test('a drag on a later page moves the category by its index in the whole list',
   // This row is far from the edges, where a drag scrolls the list.
   const handle = getControl(page, 'button', /^Reorder .* 40$/);
   await expect(handle).toHaveAttribute('aria-valuetext', /^44 of/);
+  // The row is on both pages, and moves into view once the new page is measured.
+  await expect(handle).toBeInViewport({ ratio: 1 });
 
   await reorderRow(handle, 2 * ROW_HEIGHT);
 

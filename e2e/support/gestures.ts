@@ -30,7 +30,7 @@ export async function swipeRow(row, offsetX) {
 /** Drags the row of `handle` by `offsetY`, without releasing the pointer. */
 export async function startReorder(handle, offsetY) {
   const page = handle.page();
-  // A reorderable list accepts a drag once it has measured its rows and positioned them absolutely.
+  // A reorderable list accepts a drag once its first layout has positioned the rows absolutely.
   await page.locator('[style*="position: absolute"]').filter({ has: handle }).waitFor();
   await startDrag(handle, 0, offsetY);
   for (let frameIndex = 0; frameIndex < REORDER_FRAME_COUNT; frameIndex += 1)
