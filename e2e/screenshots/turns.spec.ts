@@ -39,10 +39,27 @@ for (const fixture of ['sample', 'longText']) {
   });
 }
 
-test('circle of eight members with the longest names', async ({ page }) => {
-  await openTab(page, 'Turns', { fixture: 'longText' });
-  await pressButton(page, /^Mark Bins out/);
-  await getControl(page, 'button', 'Undo').waitFor({ state: 'hidden' });
+test('circle of eight members, with the longest name that it holds', async ({ page }) => {
+  const names = [
+    'Alexandra Montgomery',
+    'Mohammed',
+    'Christopher',
+    'Wei',
+    'Anastasia',
+    'Jo',
+    'Sam',
+    'Bartholomew Ng',
+  ];
+  await openTab(page, 'Turns');
+  await pressButton(page, 'Add rotation');
+  await enterText(page, 'Name', 'Bins out');
+  await pressButton(page, 'Add people');
+  for (const name of names) {
+    await enterText(page, 'Search or add a name', name);
+    await pressButton(page, `Add person “${name}”`);
+  }
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
   await pressButton(page, /^Bins out/);
   await captureScreen(page, 'turns/detail-full-circle');
 });

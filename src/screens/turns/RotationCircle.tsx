@@ -14,20 +14,24 @@ import { CircleMember, MEMBER_WIDTH } from './CircleMember';
 import { useUnwrappedIndex } from './useUnwrappedIndex';
 
 const MAX_MEMBER_COUNT = 8;
+const MAX_NAME_LENGTH = 20;
 /** With a member on each side, the circle is 312 pt wide, which fits a 320 pt screen. */
 const CIRCLE_RADIUS = 114;
 const CIRCLE_SIZE = 2 * CIRCLE_RADIUS + MEMBER_WIDTH;
 const CENTER_WIDTH = 2 * CIRCLE_RADIUS - MEMBER_WIDTH;
 
-export function canRenderCircle(rotation: Rotation): boolean {
-  return rotation.memberIds.length <= MAX_MEMBER_COUNT;
+export function canRenderCircle(memberNames: readonly string[]): boolean {
+  return (
+    memberNames.length <= MAX_MEMBER_COUNT &&
+    memberNames.every((name) => name.length <= MAX_NAME_LENGTH)
+  );
 }
 
 /** Returns the largest text size at which `name` fits `CENTER_WIDTH`. */
 function getNameVariant(name: string): TextVariant {
   if (name.length <= 6) return 'title';
   if (name.length <= 7) return 'hero';
-  return name.length <= 20 ? 'heading' : 'strip';
+  return name.length <= 12 ? 'heading' : 'strip';
 }
 
 interface Props {
@@ -83,7 +87,7 @@ export function RotationCircle({ rotation, eventCount }: Props) {
       </Text>
       <Text
         variant={getNameVariant(name)}
-        numberOfLines={4}
+        numberOfLines={3}
         allowFontScaling={false}
         style={styles.name}
       >

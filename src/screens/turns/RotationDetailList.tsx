@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { RecordList } from '@/components/list/RecordList';
 import { getWaitingMemberIds } from '@/domain/rotations';
 import type { Rotation, TurnEvent } from '@/domain/schemas/rotation';
+import { usePersonNames } from '@/hooks/usePersonName';
 
 import { canRenderCircle } from './RotationCircle';
 import { RotationOverview } from './RotationOverview';
@@ -15,8 +16,12 @@ type ListItem =
   | { type: 'historyHeading'; id: string; history: readonly TurnEvent[] }
   | { type: 'event'; id: string; event: TurnEvent; isLast: boolean };
 
-function createItems(rotation: Rotation, history: readonly TurnEvent[]): ListItem[] {
-  const listedMemberIds = canRenderCircle(rotation) ? [] : getWaitingMemberIds(rotation);
+function createItems(
+  rotation: Rotation,
+  history: readonly TurnEvent[],
+  hasCircle: boolean,
+): ListItem[] {
+  const listedMemberIds = hasCircle ? [] : getWaitingMemberIds(rotation);
   return [
     ...listedMemberIds.map((id, index) => ({ type: 'member' as const, id, turnCount: index + 1 })),
     { type: 'historyHeading', id: 'historyHeading', history },
@@ -45,9 +50,13 @@ interface Props {
   history: readonly TurnEvent[];
 }
 
-/** The overview, the members of a large rotation and the history, as one virtualised list. */
+/** The overview, the members that fit no circle and the history, as one virtualised list. */
 export function RotationDetailList({ rotation, history }: Props) {
-  const items = useMemo(() => createItems(rotation, history), [rotation, history]);
+  const hasCircle = canRenderCircle(usePersonNames(rotation.memberIds));
+  const items = useMemo(
+    () => createItems(rotation, history, hasCircle),
+    [rotation, history, hasCircle],
+  );
 
   return (
     <RecordList
@@ -55,7 +64,9 @@ export function RotationDetailList({ rotation, history }: Props) {
       data={items}
       renderItem={renderItem}
       getItemType={(item) => item.type}
-      ListHeaderComponent={<RotationOverview rotation={rotation} eventCount={history.length} />}
+      ListHeaderComponent={
+        <RotationOverview rotation={rotation} eventCount={history.length} hasCircle={hasCircle} />
+      }
     />
   );
 }

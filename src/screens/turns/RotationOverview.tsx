@@ -12,22 +12,22 @@ import { getPersonContext } from '@/i18n/personContext';
 import { getPaletteForId } from '@/theme/paletteForId';
 import { spacing } from '@/theme/tokens';
 
-import { canRenderCircle, RotationCircle } from './RotationCircle';
+import { RotationCircle } from './RotationCircle';
 
 interface Props {
   rotation: Rotation;
   eventCount: number;
+  hasCircle: boolean;
 }
 
 /** Everything on the detail screen above its rows. */
-export function RotationOverview({ rotation, eventCount }: Props) {
+export function RotationOverview({ rotation, eventCount, hasCircle }: Props) {
   const { id: rotationId, name, memberIds } = rotation;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getPersonName = usePersonNameLookup();
   const nextId = getNextMemberId(rotation);
   const currentId = getCurrentMemberId(rotation);
-  const hasCircle = canRenderCircle(rotation);
 
   return (
     <>

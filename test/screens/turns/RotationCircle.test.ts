@@ -5,9 +5,9 @@ import { renderRotationDetail } from './renderTurns';
 import { getTexts, pressButton } from '../../support/interactions';
 import { createPeople, createRotation, createTurnEvent } from '../../support/records';
 
-/** Renders a rotation that has one member for each letter of `initials`. */
-function renderMembers(initials, currentIndex = 0, turnEvents = []) {
-  const people = createPeople(...initials);
+/** Renders a rotation with one member per item of `names`, an array or a string of initials. */
+function renderMembers(names, currentIndex = 0, turnEvents = []) {
+  const people = createPeople(...names);
   const rotation = createRotation({ memberIds: people.map(({ id }) => id), currentIndex });
   return renderRotationDetail({ people, rotations: [rotation], turnEvents });
 }
@@ -89,6 +89,18 @@ describe('the circle', () => {
     await renderMembers('ABCDEFGH');
 
     expect(screen.getAllByTestId(/^circle-member-/)).toHaveLength(8);
+  });
+
+  it('holds a name of 20 characters', async () => {
+    await renderMembers(['A', 'B'.repeat(20)]);
+
+    expect(screen.getAllByTestId(/^circle-member-/)).toHaveLength(2);
+  });
+
+  it('is replaced by a list if a name has 21 characters', async () => {
+    await renderMembers(['A', 'B'.repeat(21)]);
+
+    expect(screen.getByRole('heading', { name: 'Coming up' })).toBeOnTheScreen();
   });
 });
 
