@@ -77,7 +77,7 @@ test('history sheets', async ({ page }) => {
   await captureScreen(page, 'ious/repayment-final');
   await getControl(page.getByRole('dialog'), 'button', 'Settle').click();
   await captureScreen(page, 'ious/detail-settled');
-  await pressButton(page, /^Settled on: /);
+  await pressButton(page, /^Settled: /);
   await captureScreen(page, 'ious/settled-date');
 });
 

@@ -12,10 +12,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const MAX_AVATAR_COUNT = 4;
-/** From this window width, three avatars with chevrons fit beside a card's button. */
-const MIN_WIDE_WINDOW_WIDTH = 350;
 const AVATAR_SIZE = 28;
 const CHEVRON_SIZE = 16;
+
+/** Returns the length of the longest queue that fits beside a card's button with chevrons. */
+function getMaxSeparatedCount(windowWidth: number): number {
+  if (windowWidth >= 390) return 4;
+  return windowWidth >= 350 ? 3 : 2;
+}
 
 /** The avatars are separated by chevrons if they fit beside a card's button, and overlap if not. */
 export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
@@ -26,7 +30,7 @@ export function AvatarQueue({ personIds }: { personIds: readonly string[] }) {
   const names = usePersonNames(personIds);
   const visibleIds = personIds.slice(0, MAX_AVATAR_COUNT);
   const hiddenCount = personIds.length - visibleIds.length;
-  const isOverlapping = visibleIds.length > (width < MIN_WIDE_WINDOW_WIDTH ? 2 : 3);
+  const isOverlapping = personIds.length > getMaxSeparatedCount(width);
   const avatarSpacing = AVATAR_SIZE + (isOverlapping ? -spacing.xs : CHEVRON_SIZE);
   const transitionStyle = useTransitionStyle('transform', duration.standard);
 

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import type { PaletteName } from '@/domain/schemas/category';
 import { createThemedStyles, useColors } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 
@@ -11,6 +12,7 @@ import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
   icon: IconName;
+  palette?: PaletteName;
   /** Shown on either side of `icon` when a section has no records at all. */
   sideIcons?: [IconName, IconName];
   title: string;
@@ -18,7 +20,15 @@ interface Props extends PropsWithChildren {
   action?: ButtonProps;
 }
 
-export function EmptyState({ icon, sideIcons, title, message, action, children }: Props) {
+export function EmptyState({
+  icon,
+  palette = 'mint',
+  sideIcons,
+  title,
+  message,
+  action,
+  children,
+}: Props) {
   const colors = useColors();
   const styles = useStyles();
 
@@ -37,7 +47,7 @@ export function EmptyState({ icon, sideIcons, title, message, action, children }
           </View>
         </View>
       ) : (
-        <IconTile icon={icon} palette="mint" size={72} />
+        <IconTile icon={icon} palette={palette} size={72} />
       )}
       <Text role="heading" variant={sideIcons ? 'hero' : 'heading'} style={styles.title}>
         {title}

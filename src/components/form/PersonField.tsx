@@ -1,11 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import { usePersonName } from '@/hooks/usePersonName';
 import { useTranslation } from '@/hooks/useTranslation';
-import { spacing } from '@/theme/tokens';
 
-import { Avatar } from '../Avatar';
-import { Text } from '../Text';
+import { PersonLabel } from '../PersonLabel';
 import { FieldError } from './FieldError';
 import { FieldRow } from './FieldRow';
 import { type FormField, getFieldIssue } from './formField';
@@ -36,23 +32,9 @@ export function PersonField({ field, label, mode }: Props) {
         placeholder={t(mode === 'required' ? 'form.choose' : 'people.picker.noPerson')}
         value={personId === null ? null : name}
         onPress={openPicker}
-        trailing={
-          personId === null ? undefined : (
-            <View style={styles.person}>
-              <Avatar personId={personId} size={28} />
-              <Text weight="bold" style={styles.name}>
-                {name}
-              </Text>
-            </View>
-          )
-        }
+        trailing={personId === null ? undefined : <PersonLabel personId={personId} />}
       />
       <FieldError issue={getFieldIssue(field)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  person: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flexShrink: 1 },
-});

@@ -18,11 +18,11 @@ export const ious = {
   settledWith: 'Settled with {{name}}',
   reopen: 'Reopen',
   reopened: 'IOU reopened',
-  reopenPickerTitle: 'Who is it with?',
+  reopenPickerTitle: 'Reopen with…',
   deleteTitle: 'Delete this IOU?',
   deleteMessage_zero: '{{description}}. No record of it is kept.',
   deleteMessage_one: '{{description}}. Its part payment goes with it.',
-  deleteMessage_other: '{{description}}. Its {{count, number}} part payments go with it.',
+  deleteMessage_other: '{{description}}. Its part payments go with it, {{count, number}} in all.',
   deleted: 'IOU deleted',
   totals: {
     owedToMe: 'Owed to you',
@@ -44,7 +44,7 @@ export const ious = {
       },
       iOwe: {
         title: 'You don’t owe anything',
-        message: 'When you borrow money or an item, add it here.',
+        message: 'When you borrow something, add it here.',
       },
     },
     settled: {

@@ -9,7 +9,7 @@ export const musts = {
   link: 'Link',
   completed: 'Done: “{{name}}”',
   reopened: 'Back in To do: “{{name}}”',
-  deleteMessage: 'Any note, link and rating go with it.',
+  deleteMessage: 'Any note, link or rating goes with it.',
   statuses: { todo: 'To do', done: 'Done' },
   types: {
     film: 'Film',

@@ -11,6 +11,6 @@ export const search = {
   resultCount_one: '{{count}} result',
   resultCount_other: '{{count, number}} results',
   prefixes: { date: '{{date}}: ', members: 'With ', recommender: 'From ' },
-  iou: { owedToMe: 'owed to you', iOwe: 'owed by you', settled: 'settled {{date}}' },
+  iou: { owedToMe: 'owed to you', iOwe: 'you owe', settled: 'settled {{date}}' },
   must: { todo: 'to do', done: 'done' },
 } as const;

@@ -17,7 +17,7 @@ export const settings = {
   },
   banner: {
     title: 'Notifications are off',
-    message: 'Reminders still save, but your phone won’t tell you when they’re due.',
+    message: 'You can still add reminders, but your phone won’t tell you when they’re due.',
   },
   version: 'Tallymate {{version}}',
 } as const;

@@ -8,8 +8,8 @@ export const validation = {
   tooLong: 'Use {{maximum}} characters or fewer',
   combinedNoteTooLong:
     'This is added to the IOU’s note, and together they’re over {{maximum}} characters. Shorten one of them',
-  duplicateName: 'You already have that name. Try another',
-  reservedName: 'That name is reserved. Try another',
+  duplicateName: 'That name is already in use. Try another',
+  reservedName: 'Tallymate uses that name itself. Try another',
   tooFewMembers: 'Add at least two people',
   intervalOutOfRange: 'Enter a whole number from 1 to 99',
   dateInFuture: 'Choose today or an earlier date',

@@ -32,32 +32,34 @@ export function IouKindFields({ form, isLocked }: Props) {
 
   return (
     <View style={styles.container}>
-      {kind === 'money' && (
-        <form.Field name="amount">
-          {(field) => (
-            <AmountField
-              variant="title"
-              field={field}
-              label={t('ious.edit.amount')}
-              currency={currency}
-              onCurrencyChange={isLocked ? undefined : changeCurrency}
-              autoFocus={field.state.value === ''}
-            />
-          )}
-        </form.Field>
-      )}
-      {kind === 'item' && (
-        <form.Field name="item">
-          {(field) => (
-            <TitleField
-              field={field}
-              label={t('ious.edit.item')}
-              placeholder={t(`ious.edit.itemPlaceholder.${direction}`)}
-              autoFocus={field.state.value === ''}
-            />
-          )}
-        </form.Field>
-      )}
+      <View style={styles.subject}>
+        {kind === 'money' && (
+          <form.Field name="amount">
+            {(field) => (
+              <AmountField
+                variant="title"
+                field={field}
+                label={t('ious.edit.amount')}
+                currency={currency}
+                onCurrencyChange={isLocked ? undefined : changeCurrency}
+                autoFocus={field.state.value === ''}
+              />
+            )}
+          </form.Field>
+        )}
+        {kind === 'item' && (
+          <form.Field name="item">
+            {(field) => (
+              <TitleField
+                field={field}
+                label={t('ious.edit.item')}
+                placeholder={t(`ious.edit.itemPlaceholder.${direction}`)}
+                autoFocus={field.state.value === ''}
+              />
+            )}
+          </form.Field>
+        )}
+      </View>
       {isLocked ? (
         <Text variant="metadata" color="textSecondary">
           {t('ious.edit.locked', { currency })}
@@ -73,4 +75,6 @@ export function IouKindFields({ form, isLocked }: Props) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.lg, paddingTop: spacing.lg },
+  // The height of the amount field, so that the chips stay in position when the kind changes.
+  subject: { minHeight: 64, justifyContent: 'center' },
 });

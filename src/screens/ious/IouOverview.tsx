@@ -67,8 +67,7 @@ function NoteRow({ note }: { note: string }) {
 export function IouOverview({ iou, repaidAmount }: { iou: Iou; repaidAmount: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
-  const today = useToday();
+  const { formatRelativeDate } = useFormatters();
 
   return (
     <>
@@ -79,9 +78,9 @@ export function IouOverview({ iou, repaidAmount }: { iou: Iou; repaidAmount: num
       {iou.settledAt !== null && (
         <FieldRow
           icon="check-circle-outline"
-          label={t('ious.detail.settledOn')}
+          label={t('ious.settled')}
           titleColor="brandText"
-          value={formatDate(iou.settledAt, 'short', today)}
+          value={formatRelativeDate(iou.settledAt)}
           hasChevron
           onPress={() => navigation.navigate('SettledDateSheet', { iouId: iou.id })}
         />

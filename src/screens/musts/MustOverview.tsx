@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FieldRow } from '@/components/form/FieldRow';
 import { PageHeading } from '@/components/Heading';
+import { PersonLabel } from '@/components/PersonLabel';
 import type { Must } from '@/domain/schemas/must';
 import { useRecord } from '@/hooks/useRecord';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -37,6 +38,7 @@ function RecommenderRow({ personId }: { personId: string }) {
       icon="account-outline"
       label={t('musts.recommender')}
       value={person?.name ?? t('common.removedPerson')}
+      trailing={<PersonLabel personId={personId} />}
       hasChevron={person !== undefined}
       onPress={person && (() => navigation.navigate('PersonDetail', { personId }))}
     />

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
 import { SwipeRow } from '@/components/list/SwipeRow';
 import type { Must } from '@/domain/schemas/must';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useTranslation } from '@/hooks/useTranslation';
-import { joinDetails } from '@/i18n/joinDetails';
+import { DETAIL_SEPARATOR, joinDetails } from '@/i18n/joinDetails';
+import { spacing } from '@/theme/tokens';
 
 import { MUST_TYPE_APPEARANCES } from './mustAppearance';
 import { RatingStars } from './RatingStars';
@@ -31,7 +33,8 @@ export const MustRow = memo(function MustRow({ must }: { must: Must }) {
           description
         ) : (
           <>
-            <RatingStars rating={rating} /> {recommenderText}
+            <RatingStars rating={rating} />
+            {recommenderText && DETAIL_SEPARATOR + recommenderText}
           </>
         )
       }
@@ -40,7 +43,11 @@ export const MustRow = memo(function MustRow({ must }: { must: Must }) {
         description,
         rating !== null && t('musts.rating.stars', { count: rating }),
       ])}
-      leading={<IconTile {...MUST_TYPE_APPEARANCES[type]} size={44} />}
+      leading={
+        <View style={styles.tile}>
+          <IconTile {...MUST_TYPE_APPEARANCES[type]} size={44} />
+        </View>
+      }
       checkbox={{
         isChecked: isDone,
         accessibilityLabel: t('common.markRecordDone', { name: title }),
@@ -55,4 +62,8 @@ export const MustRow = memo(function MustRow({ must }: { must: Must }) {
       onPress={() => navigation.navigate('MustDetail', { mustId })}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  tile: { paddingVertical: spacing.xs },
 });

@@ -27,7 +27,7 @@ function NoMatchState({ filter: { status, type } }: { filter: MustFilter }) {
 
   return (
     <EmptyState
-      icon={type === null ? SECTION_ICONS.musts : MUST_TYPE_APPEARANCES[type].icon}
+      {...(type === null ? { icon: SECTION_ICONS.musts } : MUST_TYPE_APPEARANCES[type])}
       title={t(`musts.noMatch.${status}.title`, { subject })}
       message={t(`musts.noMatch.${status}.message`)}
     />

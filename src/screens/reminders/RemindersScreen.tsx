@@ -71,7 +71,7 @@ export function RemindersScreen() {
         ListEmptyComponent={
           filterCategory && !isEmpty ? (
             <EmptyState
-              icon={getCategoryAppearance(filterCategory).icon}
+              {...getCategoryAppearance(filterCategory)}
               title={t('reminders.noMatch.title', { name: filterCategory.name })}
               message={t('reminders.noMatch.message')}
             />

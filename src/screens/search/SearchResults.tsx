@@ -66,7 +66,7 @@ export function SearchResults({ query }: { query: string }) {
       onScrollBeginDrag={() => Keyboard.dismiss()}
       ListEmptyComponent={
         <EmptyState
-          icon={emptyState === 'initial' ? 'magnify' : 'magnify-close'}
+          icon={emptyState === 'initial' ? 'magnify' : 'magnify-remove-outline'}
           title={t(`search.${emptyState}.title`)}
           message={t(`search.${emptyState}.message`, { query })}
         />

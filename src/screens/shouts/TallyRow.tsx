@@ -67,6 +67,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   body: { flex: 1 },
   // The marks share a line with the name only, so that the totals have the full width.
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
   name: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -44,7 +44,7 @@ it('rejects an existing name, ignoring case', async () => {
 
   await pressButton('Save');
 
-  expect(screen.getByText('You already have that name. Try another')).toBeOnTheScreen();
+  expect(screen.getByText('That name is already in use. Try another')).toBeOnTheScreen();
 });
 
 it('renames a category to its own name in another case', async () => {

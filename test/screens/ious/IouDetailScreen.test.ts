@@ -44,7 +44,7 @@ describe('an IOU of 500 with repayments of 200 and 150', () => {
   it('states that a deletion includes the repayments', async () => {
     await pressButton('Delete $500.00 lent to Sam');
 
-    expect(screen.getByText(/Its 2 part payments go with it/)).toBeOnTheScreen();
+    expect(screen.getByText(/Its part payments go with it, 2 in all/)).toBeOnTheScreen();
   });
 });
 
@@ -118,7 +118,7 @@ describe('a settled IOU with a repayment on 5 March', () => {
   });
 
   it('saves a corrected settled date', async () => {
-    await pressButton('Settled on: 8 Mar');
+    await pressButton('Settled: 8 Mar');
     await pressButton('Yesterday');
 
     await pressButton('Save');
@@ -127,7 +127,7 @@ describe('a settled IOU with a repayment on 5 March', () => {
   });
 
   it('rejects a settled date before the repayment', async () => {
-    await pressButton('Settled on: 8 Mar');
+    await pressButton('Settled: 8 Mar');
     await pickChipDate('Settled on', '2027-03-04');
 
     await pressButton('Save');
@@ -152,7 +152,7 @@ describe('reopening the IOU of a removed person', () => {
   });
 
   it('first asks who the IOU is with', () => {
-    expect(screen.getByRole('heading', { name: 'Who is it with?' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Reopen with…' })).toBeOnTheScreen();
   });
 
   it('assigns the IOU to the selected person', async () => {

@@ -76,9 +76,9 @@ describe('adding a person', () => {
 
   it.each([
     [' ', 'Enter a name'],
-    ['SAM', 'You already have that name. Try another'],
-    ['you', 'That name is reserved. Try another'],
-    ['Removed person', 'That name is reserved. Try another'],
+    ['SAM', 'That name is already in use. Try another'],
+    ['you', 'Tallymate uses that name itself. Try another'],
+    ['Removed person', 'Tallymate uses that name itself. Try another'],
   ])('rejects the name "%s"', async (name, expectedError) => {
     await enterText('Name', name);
 

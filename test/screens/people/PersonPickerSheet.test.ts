@@ -187,7 +187,7 @@ describe('the picker for a required person', () => {
   it('rejects the label of the owner as a name', async () => {
     await submitQuery('You');
 
-    expect(screen.getByText('That name is reserved. Try another')).toBeOnTheScreen();
+    expect(screen.getByText('Tallymate uses that name itself. Try another')).toBeOnTheScreen();
     expect(app.getStoredData().people).toEqual(people);
   });
 });
